@@ -1,0 +1,37 @@
+import type { Dayjs } from 'dayjs';
+import type { Schedule } from '@/lib/database/schema';
+import type { KnownArmState } from '@/types/panel';
+import dayjs from 'dayjs';
+
+type ScheduleTimes = Pick<Schedule, 'days' | 'armTime' | 'disarmTime' | 'mode'>;
+
+/** An instant at which the panel's weekly timer changes the arm state. */
+export type ScheduleBoundary = { at: number; armState: KnownArmState };
+
+/** From yesterday, whose overnight period can end today, to the same weekday next week. */
+const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
+
+/** Returns the instant of `time` ("HH:MM") on `day`, in the device's time zone. */
+export function getInstantOnDay(day: Dayjs, time: string): number {
+  return day.hour(Number(time.slice(0, 2))).minute(Number(time.slice(3))).startOf('minute').valueOf();
+}
+
+function listBoundariesOfArmDay(schedule: ScheduleTimes, day: Dayjs): ScheduleBoundary[] {
+  const mondayBasedDayIndex = (day.day() + 6) % 7;
+  if ((schedule.days & (1 << mondayBasedDayIndex)) === 0) {
+    return [];
+  }
+  const disarmDay = schedule.disarmTime < schedule.armTime ? day.add(1, 'day') : day;
+  return [
+    { at: getInstantOnDay(day, schedule.armTime), armState: schedule.mode },
+    { at: getInstantOnDay(disarmDay, schedule.disarmTime), armState: 'disarmed' },
+  ];
+}
+
+export function findNextScheduleBoundary(schedules: ScheduleTimes[], after: number): ScheduleBoundary | null {
+  const days = DAY_OFFSETS.map(offset => dayjs(after).add(offset, 'day'));
+  const boundaries = schedules
+    .flatMap(schedule => days.flatMap(day => listBoundariesOfArmDay(schedule, day)))
+    .filter(boundary => boundary.at > after);
+  return boundaries.sort((first, second) => first.at - second.at)[0] ?? null;
+}

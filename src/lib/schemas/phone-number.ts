@@ -1,0 +1,21 @@
+import * as z from 'zod';
+import { cleanText } from '@/lib/protocol/text-normalization';
+import { toMessage } from './message-key';
+
+/** Removes the formatting that people type and address books add. */
+export function normalizePhoneNumber(input: string): string {
+  return cleanText(input)
+    .replace(/[\s./\p{Pd}]/gu, '')
+    .replace(/^(\(?(?:\+|00)\d{1,3}\)?)\(0\)/, '$1')
+    .replace(/[()]/g, '')
+    .replace(/^00/, '+');
+}
+
+/** Checks E.164 syntax only: number-plan validators reject real machine-to-machine SIMs. */
+export const simNumberSchema = z.string()
+  .overwrite(normalizePhoneNumber)
+  .regex(/^\+[1-9]\d{6,14}$/, toMessage('panels.errors.simNumber'));
+
+export const phoneNumberSchema = z.string()
+  .overwrite(normalizePhoneNumber)
+  .regex(/^\+?\d{3,15}$/, toMessage('common.errors.phoneNumber'));

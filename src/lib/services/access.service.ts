@@ -1,0 +1,33 @@
+import type { Database } from '@/lib/database/database';
+import type { AppDependencies } from '@/lib/dependencies';
+import { t } from 'i18next';
+import { CancellationError, UserFacingError } from '@/lib/errors';
+import { getPanel, listPanels } from './panel-query.service';
+import { getPreferences } from './preference.service';
+
+async function authenticateUser({ authenticator }: AppDependencies): Promise<void> {
+  if (await authenticator.authenticate(t('common.authenticationPrompt')) === 'cancelled') {
+    throw new CancellationError('Authenticator.authenticate returned cancelled');
+  }
+}
+
+/** Call before anything that can disarm the panel. */
+export async function authenticateIfAppLockIsEnabled(dependencies: AppDependencies): Promise<void> {
+  if (getPreferences(dependencies.database).isAppLockEnabled) {
+    await authenticateUser(dependencies);
+  }
+}
+
+/** Call before anything that could bypass control-only mode. */
+export async function authenticateIfAnyPanelIsControlOnly(dependencies: AppDependencies): Promise<void> {
+  if (listPanels(dependencies.database).some(panel => panel.controlOnly)) {
+    await authenticateUser(dependencies);
+  }
+}
+
+/** Call before a change to the setup of `panelId`. */
+export function assertSetupIsAllowed(database: Database, panelId: string): void {
+  if (getPanel(database, panelId).controlOnly) {
+    throw new UserFacingError('common.errors.controlOnly', `Setup is read-only because panelId ${panelId} is control-only`);
+  }
+}
