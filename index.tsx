@@ -1,0 +1,34 @@
+import type { Database } from '@/lib/database/database';
+import type { Capabilities } from '@/types/capabilities';
+import { registerRootComponent } from 'expo';
+import { isPasteButtonAvailable } from 'expo-clipboard';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { App } from '@/app/app';
+import { authenticator } from '@/lib/device/authenticator';
+import { clipboard } from '@/lib/device/clipboard';
+import { DateTimePicker } from '@/lib/device/date-time-picker';
+import { deviceLocale } from '@/lib/device/device-locale';
+import { dialer } from '@/lib/device/dialer';
+import { openDatabase } from '@/lib/device/open-database';
+import { secretStore } from '@/lib/device/secret-store';
+import { smsComposer } from '@/lib/device/sms-composer';
+import { SystemPasteButton } from '@/lib/device/system-paste-button';
+import '@/global.css';
+
+const capabilities: Capabilities = {
+  smsComposer,
+  dialer,
+  secretStore,
+  authenticator,
+  clipboard,
+  deviceLocale,
+  SystemPasteButton: isPasteButtonAvailable ? SystemPasteButton : null,
+  DateTimePicker,
+};
+
+function openAppDatabase(): Promise<Database> {
+  return openDatabase('nightlatch.db');
+}
+
+void preventAutoHideAsync();
+registerRootComponent(() => <App capabilities={capabilities} openDatabase={openAppDatabase} />);

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { AppProps } from './app';
+import type { AppDependencies } from '@/lib/dependencies';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useQuery } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { DependenciesContext } from '@/hooks/use-dependencies';
+import { prepareDatabase } from '@/lib/database/prepare-database';
+import { AppShell } from './app-shell';
+import { ErrorScreen } from './error-screen';
+
+const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
+
+async function loadDependencies({ capabilities, openDatabase }: AppProps): Promise<AppDependencies> {
+  const database = await openDatabase();
+  await prepareDatabase(database);
+  return { ...capabilities, database };
+}
+
+/** Loads the fonts and the database behind the splash screen. A database that fails to open is never reset. */
+export function Startup(props: AppProps): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const { data: dependencies, isError, refetch } = useQuery({
+    queryKey: ['dependencies'],
+    queryFn: () => loadDependencies(props),
+    staleTime: 'static',
+  });
+
+  if (!areFontsLoaded && !fontError) {
+    return null;
+  }
+  if (isError) {
+    return <ErrorScreen cause="database" onRetry={() => void refetch()} />;
+  }
+  return dependencies && <DependenciesContext value={dependencies}><AppShell /></DependenciesContext>;
+}

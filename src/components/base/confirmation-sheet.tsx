@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Sheet } from '@/components/ui';
+import { useConfirmationStore } from '@/stores/confirmation-store';
+
+/** Answers `requestConfirmation`. */
+export function ConfirmationSheet(): ReactNode {
+  const { t } = useTranslation();
+  const request = useConfirmationStore(state => state.request);
+
+  return request && (
+    <Sheet key={request.title} title={request.title} description={request.description} onClose={() => request.answer(false)}>
+      <Button variant={request.isDestructive ? 'danger' : 'primary'} label={request.confirmLabel} onPress={() => request.answer(true)} />
+      <Button variant="secondary" label={request.cancelLabel ?? t('common.cancel')} onPress={() => request.answer(false)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldMessage } from '@/components/ui';
+import { useSendCommand } from '@/hooks/use-send-command';
+import { CONTROL_ACTIONS } from '@/types/command';
+
+/** Explains the buttons that are disabled because the profile has no template for them. */
+export function MissingTemplatesNote(): ReactNode {
+  const { t } = useTranslation();
+  const { hasTemplate } = useSendCommand();
+  const actionNames = CONTROL_ACTIONS.filter(action => !hasTemplate(action)).map(action => t(`commands.actions.${action}`));
+
+  return actionNames.length > 0 && <FieldMessage hint={t('control.missingTemplates', { actions: actionNames.join(', ') })} />;
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { MessagePreview } from '@/lib/services/message.service';
+import { useTranslation } from 'react-i18next';
+import { getEventAppearance } from '@/components/base/event-appearance';
+import { Card, RowContent, Text } from '@/components/ui';
+import { useTimeFormat } from '@/hooks/use-time-format';
+
+export function InterpretationCard({ preview }: { preview: MessagePreview }): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useTimeFormat();
+  const { event, answeredCommand, duplicateAt } = preview;
+  const subtitle = answeredCommand
+    ? t(event.isRejection ? 'paste.rejects' : 'paste.confirms', { action: t(`commands.actions.${answeredCommand.action}`) })
+    : t('paste.interpretation');
+
+  return (
+    <Card accessible aria-live="polite" className="gap-2 p-3.5">
+      <RowContent {...getEventAppearance(event, t)} subtitle={subtitle} />
+      {duplicateAt !== null && <Text variant="label" color="warning">{t('paste.duplicate', { time: formatInstant(duplicateAt) })}</Text>}
+    </Card>
+  );
+}

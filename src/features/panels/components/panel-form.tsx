@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import type { newPanelSchema, PanelInput } from '@/lib/schemas/panel';
+import { revalidateLogic } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+import { useAppForm } from '@/components/form/use-app-form';
+import { ScrollScreen } from '@/components/layout/screen';
+import { USER_SLOTS } from '@/types/panel';
+import { ProfileField } from './profile-field';
+
+type PanelFormProps = {
+  header: ReactNode;
+  schema: typeof newPanelSchema;
+  defaultValues: PanelInput;
+  passwordHint: string;
+  /** Shown below the fields. */
+  children?: ReactNode;
+  onSubmit: (values: PanelInput) => Promise<void>;
+};
+
+const USER_SLOT_OPTIONS = USER_SLOTS.map(slot => ({ value: slot, title: String(slot) }));
+
+export function PanelForm({ header, schema, defaultValues, passwordHint, children, onSubmit }: PanelFormProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useAppForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    onSubmit: ({ value }) => onSubmit(value),
+  });
+
+  return (
+    <form.AppForm>
+      <form.DiscardGuard />
+      <ScrollScreen header={header} footer={<form.SubmitButton label={t('panels.save')} />}>
+        <form.AppField name="name">
+          {field => <field.TextField label={t('panels.name')} placeholder={t('panels.namePlaceholder')} />}
+        </form.AppField>
+        <form.AppField name="simNumber">
+          {field => <field.TextField label={t('panels.simNumber')} hint={t('panels.simNumberHint')} keyboardType="phone-pad" />}
+        </form.AppField>
+        <form.AppField name="password">
+          {field => <field.TextField label={t('panels.password')} hint={passwordHint} keyboardType="number-pad" autoComplete="off" secureTextEntry />}
+        </form.AppField>
+        <form.AppField name="profileId">
+          {field => <ProfileField profileId={field.state.value} onChange={field.handleChange} />}
+        </form.AppField>
+        <form.AppField name="userSlot">
+          {field => <field.ChipField label={t('panels.userSlot')} hint={t('panels.userSlotHint')} options={USER_SLOT_OPTIONS} />}
+        </form.AppField>
+        {children}
+      </ScrollScreen>
+    </form.AppForm>
+  );
+}

@@ -1,0 +1,7 @@
+import type { Panel } from '@/lib/database/schema';
+import { listPanels } from '@/lib/services/panel-query.service';
+import { useDatabaseQuery } from './use-database-query';
+
+export function usePanels(): Panel[] {
+  return useDatabaseQuery(['panels'], listPanels);
+}

@@ -1,0 +1,7 @@
+import type { Zone } from '@/lib/database/schema';
+import { listZones } from '@/lib/services/zone-query.service';
+import { useDatabaseQuery } from './use-database-query';
+
+export function useZones(panelId: string): Zone[] {
+  return useDatabaseQuery(['zones', panelId], database => listZones(database, panelId));
+}
