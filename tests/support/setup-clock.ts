@@ -1,0 +1,5 @@
+import { START_TIME } from './clock';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START_TIME });
+});
