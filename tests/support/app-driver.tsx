@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '@/app/app';
 import { FakeDateTimePicker } from '../../dev/fakes/fake-date-time-picker';
@@ -13,10 +13,10 @@ export async function flushUpdates() {
 }
 
 /** Starts the whole app as a new process would. Calling it again with the same dependencies is a restart. */
-export async function launchApp({ database, ...capabilities }, openDatabase = async () => database) {
-  cleanup();
+export async function launchApp(dependencies, openDatabase = async () => dependencies.database) {
+  await cleanupAsync();
   jest.requireMock('zustand').resetStores();
-  render(<App capabilities={{ ...capabilities, DateTimePicker: FakeDateTimePicker }} openDatabase={openDatabase} />);
+  render(<App capabilities={{ ...dependencies, DateTimePicker: FakeDateTimePicker }} openDatabase={openDatabase} />);
   await flushUpdates();
 }
 
