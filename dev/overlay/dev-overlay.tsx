@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import type { ComposerRequest } from './dev-phone-store';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { CameraSection } from './camera-section';
 import { setOverlayOpen, useDevPhoneStore } from './dev-phone-store';
+import { DeviceSection } from './device-section';
 import { InboxSection } from './inbox-section';
 import { PanelSection } from './panel-section';
 
@@ -31,6 +33,8 @@ function SimulatorControls(): ReactNode {
       </View>
       <InboxSection />
       <PanelSection />
+      <DeviceSection />
+      <CameraSection />
     </>
   );
 }

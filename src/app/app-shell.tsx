@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { ConfirmationSheet } from '@/components/base/confirmation-sheet';
 import { useThemeColor } from '@/components/ui';
 import { SentQuestionSheet } from '@/features/control/sent-question-sheet';
+import { IncomingTextListener } from '@/features/incoming-messages/incoming-text-listener';
 import { PasteSheet } from '@/features/incoming-messages/paste-sheet';
 import { PasswordSheet } from '@/features/panels/password-sheet';
 import { ActivePanelContext } from '@/hooks/use-active-panel';
@@ -31,6 +32,7 @@ export function AppShell(): ReactNode {
           <ConfirmationSheet />
         </BottomSheetModalProvider>
         <ClockRefresh />
+        <IncomingTextListener />
       </NavigationContainer>
     </ActivePanelContext>
   );

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CameraCapabilities } from './camera-capabilities';
 
 /** Android always reports `unknown`. */
 export type SmsResult = 'sent' | 'cancelled' | 'unknown';
@@ -38,6 +39,45 @@ export type DeviceLocale = {
   uses24HourClock: () => boolean;
 };
 
+export type TextFile = {
+  name: string;
+  mimeType: string;
+  text: string;
+};
+
+export type PickedFile = {
+  byteCount: number;
+  readText: () => Promise<string>;
+};
+
+export type FileTransfer = {
+  /** Resolves to null if the user cancels the picker. */
+  pickFile: () => Promise<PickedFile | null>;
+  shareFile: (file: TextFile) => Promise<void>;
+};
+
+export type Unsubscribe = () => void;
+
+export type PushGateway = {
+  register: () => Promise<void>;
+  onMessage: (handler: (text: string) => void) => Unsubscribe;
+};
+
+export type ShareReceiver = {
+  /** Delivers each shared text once, including the one that launched the app. */
+  onText: (handler: (text: string) => void) => Unsubscribe;
+};
+
+export type LinkReceiver = {
+  /** Delivers each opened URL once, including the one that launched the app. */
+  onUrl: (handler: (url: string) => void) => Unsubscribe;
+};
+
+export type ScreenPrivacy = {
+  /** While enabled, the app switcher shows no preview of the app's content. */
+  setEnabled: (isEnabled: boolean) => Promise<void>;
+};
+
 export type SystemPasteButtonProps = {
   backgroundColor: string;
   foregroundColor: string;
@@ -54,13 +94,18 @@ export type DateTimePickerProps = {
 };
 
 /** What the app needs from the phone. An entry point passes these to `<App>`. */
-export type Capabilities = {
+export type Capabilities = CameraCapabilities & {
   smsComposer: SmsComposer;
   dialer: Dialer;
   secretStore: SecretStore;
   authenticator: Authenticator;
   clipboard: Clipboard;
   deviceLocale: DeviceLocale;
+  fileTransfer: FileTransfer;
+  pushGateway: PushGateway;
+  shareReceiver: ShareReceiver;
+  linkReceiver: LinkReceiver;
+  screenPrivacy: ScreenPrivacy;
   /** Pastes without a permission prompt. Null where the system has no such control. */
   SystemPasteButton: ComponentType<SystemPasteButtonProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;

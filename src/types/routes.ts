@@ -1,5 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ComponentType } from 'react';
+import type { BackupParamList } from './backup-routes';
+import type { CameraParamList } from './camera-routes';
+import type { ProfileParamList } from './profile-routes';
+import type { SettingsParamList } from './settings-routes';
+import type { SetupParamList } from './setup-routes';
 
 export type TabParamList = {
   Control: undefined;
@@ -9,10 +14,14 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type RootStackParamList = {
+export type RootStackParamList = BackupParamList & CameraParamList & ProfileParamList & SettingsParamList & SetupParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddPanel: undefined;
   EditPanel: undefined;
+  AlarmResponse: undefined;
+  EmergencyDetails: undefined;
+  SimStatus: undefined;
+  AlertLink: undefined;
 };
 
 export type StackRoute = {

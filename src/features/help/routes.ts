@@ -1,0 +1,3 @@
+import type { StackRoute } from '@/types/routes';
+
+export const HELP_ROUTES: StackRoute[] = [];

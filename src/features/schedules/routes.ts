@@ -1,0 +1,3 @@
+import type { StackRoute } from '@/types/routes';
+
+export const SCHEDULE_ROUTES: StackRoute[] = [];

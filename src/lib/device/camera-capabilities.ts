@@ -1,0 +1,3 @@
+import type { CameraCapabilities } from '@/types/camera-capabilities';
+
+export const cameraCapabilities: CameraCapabilities = { fetch };

@@ -1,0 +1,5 @@
+export type BackupParamList = {
+  ImportSetup: undefined;
+  ExportSetup: undefined;
+  ShareWithMember: undefined;
+};

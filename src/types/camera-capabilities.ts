@@ -1,0 +1,3 @@
+export type CameraCapabilities = {
+  fetch: typeof fetch;
+};

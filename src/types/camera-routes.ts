@@ -1,0 +1,3 @@
+export type CameraParamList = {
+  CameraView: { cameraId: string };
+};

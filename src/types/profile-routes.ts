@@ -1,0 +1,4 @@
+export type ProfileParamList = {
+  Profiles: undefined;
+  TeachPhrase: { eventId: string };
+};
