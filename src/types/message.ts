@@ -2,6 +2,8 @@ import type { EventType, FaultType } from './event';
 import type { KnownArmState, OutputStates } from './panel';
 import type { KnownDoorState } from './zone';
 
+export const MAX_MESSAGE_LENGTH = 2000;
+
 /** What a panel's text reports. */
 export type ParsedMessage = {
   type: EventType;

@@ -1,3 +1,5 @@
+import { usesPlaceholder } from './template';
+
 /** Fixed length, so that it does not reveal the length of a password. */
 export const PASSWORD_MASK = '••••';
 
@@ -13,4 +15,10 @@ export function redactPasswords(text: string, passwords: (string | null)[]): str
   const longestFirst = knownPasswords.sort((first, second) => second.length - first.length);
   const textWithoutUnknownPasswords = passwords.includes(null) ? text.replace(DIGIT_RUN_PATTERN, PASSWORD_MASK) : text;
   return longestFirst.reduce((result, password) => result.replaceAll(password, PASSWORD_MASK), textWithoutUnknownPasswords);
+}
+
+/** While a password is missing, a run of digits counts as that password only in a template without `{pwd}`. */
+export function hasLiteralPassword(template: string, passwords: (string | null)[]): boolean {
+  const candidates = usesPlaceholder(template, 'pwd') ? passwords.filter(password => password !== null) : passwords;
+  return redactPasswords(template, candidates) !== template;
 }

@@ -1,26 +1,17 @@
-export const PLACEHOLDERS = [
-  'pwd',
-  'userSlot',
-  'oneKeyMode',
-  'zone',
-  'zoneNumber',
-  'name',
-  'attr',
-  'bypass',
-  'delayAlarm',
-  'siren',
-  'pos',
-  'notify',
-  'enabled',
-  'days',
-  't1',
-  't2',
-  'armMode',
-  'num',
-  'numberKind',
-  'account',
-  'cycleHours',
-] as const;
+import type { CommandAction } from '@/types/command';
+
+const COMMON_PLACEHOLDERS = ['pwd', 'userSlot'] as const;
+
+const ACTION_PLACEHOLDERS = {
+  oneKey: ['oneKeyMode'],
+  zoneSet: ['zone', 'zoneNumber', 'name', 'attr', 'bypass', 'delayAlarm', 'siren'],
+  rfidSet: ['pos', 'name', 'zone', 'zoneNumber', 'notify'],
+  schedSet: ['pos', 'enabled', 'days', 't1', 't2', 'armMode'],
+  numbersSet: ['numberKind', 'pos', 'num'],
+  cidSet: ['enabled', 'num', 'account', 'cycleHours'],
+} as const;
+
+export const PLACEHOLDERS = [...new Set([...COMMON_PLACEHOLDERS, ...Object.values(ACTION_PLACEHOLDERS).flat()])];
 export type Placeholder = typeof PLACEHOLDERS[number];
 export type TemplateValues = Partial<Record<Placeholder, string | number | boolean>>;
 
@@ -40,4 +31,16 @@ export function renderTemplate(template: string, values: TemplateValues): string
 
 export function usesPlaceholder(template: string, placeholder: Placeholder): boolean {
   return template.includes(`{${placeholder}}`);
+}
+
+/** Returns the placeholders that have a value when the template of `action` is rendered. */
+export function listPlaceholders(action: CommandAction): Placeholder[] {
+  const placeholdersByAction: Partial<Record<CommandAction, readonly Placeholder[]>> = ACTION_PLACEHOLDERS;
+  return [...COMMON_PLACEHOLDERS, ...placeholdersByAction[action] ?? []];
+}
+
+/** Splits `template` into its placeholder names and the literal text around them. `literals` has one more element. */
+export function splitTemplate(template: string): { literals: string[]; names: string[] } {
+  const parts = template.split(PLACEHOLDER_PATTERN);
+  return { literals: parts.filter((_, index) => index % 2 === 0), names: parts.filter((_, index) => index % 2 === 1) };
 }

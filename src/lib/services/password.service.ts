@@ -1,10 +1,13 @@
 import type { Database } from '@/lib/database/database';
 import type { AppDependencies } from '@/lib/dependencies';
-import { sql } from 'drizzle-orm';
-import { events } from '@/lib/database/schema';
-import { MissingPasswordError } from '@/lib/errors';
-import { PASSWORD_MASK, redactPasswords } from '@/lib/protocol/redaction';
+import type { CommandProfile, TaughtPhrase } from '@/types/profile';
+import { eq, sql } from 'drizzle-orm';
+import { t } from 'i18next';
+import { events, profiles } from '@/lib/database/schema';
+import { MissingPasswordError, UserFacingError } from '@/lib/errors';
+import { hasLiteralPassword, PASSWORD_MASK, redactPasswords } from '@/lib/protocol/redaction';
 import { usesPlaceholder } from '@/lib/protocol/template';
+import { COMMAND_ACTIONS } from '@/lib/protocol/template-validation';
 import { cleanText } from '@/lib/protocol/text-normalization';
 import { passwordSchema } from '@/lib/schemas/panel';
 import { listPanels } from './panel-query.service';
@@ -22,13 +25,32 @@ export async function getPasswordForTemplate({ secretStore }: AppDependencies, p
   return password;
 }
 
-/** Cleans `text` and masks the password of every panel in it. */
-export async function redactText({ database, secretStore }: AppDependencies, text: string): Promise<string> {
-  const passwords = await Promise.all(listPanels(database).map(panel => secretStore.getSecret(getPanelPasswordKey(panel.id))));
-  return redactPasswords(cleanText(text), passwords);
+/** Returns the password of every panel. A null entry is a missing password. */
+export function listPasswords({ database, secretStore }: AppDependencies): Promise<(string | null)[]> {
+  return Promise.all(listPanels(database).map(panel => secretStore.getSecret(getPanelPasswordKey(panel.id))));
 }
 
-/** A panel may have reported `password` before the app knew it, as in "New password 5678". */
+/** Cleans `text` and masks the password of every panel in it. */
+export async function redactText(dependencies: AppDependencies, text: string): Promise<string> {
+  return redactPasswords(cleanText(text), await listPasswords(dependencies));
+}
+
+function redactPhrases(phrases: TaughtPhrase[], passwords: (string | null)[]): TaughtPhrase[] {
+  return phrases.map(phrase => ({ ...phrase, text: redactPasswords(phrase.text, passwords) }));
+}
+
+/** Masks the passwords in the taught phrases of `profile`. Throws a UserFacingError if a template contains one. */
+export async function redactProfile<T extends Omit<CommandProfile, 'id'>>(dependencies: AppDependencies, profile: T): Promise<T> {
+  const passwords = await listPasswords(dependencies);
+  const action = COMMAND_ACTIONS.find(candidate => hasLiteralPassword(profile.templates[candidate], passwords));
+  if (action) {
+    const messageValues = { name: profile.name, action: t(`commands.actions.${action}`) };
+    throw new UserFacingError('profiles.errors.profileHasPassword', `Template for action ${action} contains a password`, messageValues);
+  }
+  return { ...profile, taughtPhrases: redactPhrases(profile.taughtPhrases, passwords) };
+}
+
+/** A panel may have reported `password` before the app knew it, as in "New password 5678". The caller owns the transaction. */
 export function redactPasswordFromHistory(database: Database, password: string): void {
   database
     .update(events)
@@ -38,11 +60,14 @@ export function redactPasswordFromHistory(database: Database, password: string):
     })
     .where(sql`instr(${events.rawText}, ${password}) > 0`)
     .run();
+  for (const profile of database.select().from(profiles).where(sql`instr(${profiles.taughtPhrases}, ${password}) > 0`).all()) {
+    database.update(profiles).set({ taughtPhrases: redactPhrases(profile.taughtPhrases, [password]) }).where(eq(profiles.id, profile.id)).run();
+  }
 }
 
 export async function savePassword({ database, secretStore }: AppDependencies, input: { panelId: string; password: string }): Promise<void> {
   const password = passwordSchema.parse(input.password);
   await commitWithSecrets(secretStore, { [getPanelPasswordKey(input.panelId)]: password }, () => {
-    redactPasswordFromHistory(database, password);
+    database.transaction(transaction => redactPasswordFromHistory(transaction, password));
   });
 }
