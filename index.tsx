@@ -7,6 +7,7 @@ import { App } from '@/app/app';
 import { authenticator } from '@/lib/device/authenticator';
 import { cameraCapabilities } from '@/lib/device/camera-capabilities';
 import { clipboard } from '@/lib/device/clipboard';
+import { cryptography } from '@/lib/device/cryptography';
 import { DateTimePicker } from '@/lib/device/date-time-picker';
 import { deviceLocale } from '@/lib/device/device-locale';
 import { dialer } from '@/lib/device/dialer';
@@ -29,6 +30,7 @@ const capabilities: Capabilities = {
   authenticator,
   clipboard,
   deviceLocale,
+  cryptography,
   fileTransfer,
   pushGateway,
   shareReceiver,

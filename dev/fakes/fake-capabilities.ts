@@ -12,6 +12,7 @@ import type { Capabilities } from '@/types/capabilities';
 import { createFakeAuthenticator } from './fake-authenticator';
 import { createFakeCameraCapabilities } from './fake-camera-capabilities';
 import { createFakeClipboard } from './fake-clipboard';
+import { createFakeCryptography } from './fake-cryptography';
 import { createFakeDialer } from './fake-dialer';
 import { createFakeFileTransfer } from './fake-file-transfer';
 import { createFakeLinkReceiver } from './fake-link-receiver';
@@ -43,6 +44,7 @@ export function createFakeCapabilities(): FakeCapabilities {
     authenticator: createFakeAuthenticator(),
     clipboard: createFakeClipboard(),
     deviceLocale: { getLanguageCodes: () => ['en'], uses24HourClock: () => true },
+    cryptography: createFakeCryptography(),
     fileTransfer: createFakeFileTransfer(),
     pushGateway: createFakePushGateway(),
     shareReceiver: createFakeShareReceiver(),

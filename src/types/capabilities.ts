@@ -39,6 +39,13 @@ export type DeviceLocale = {
   uses24HourClock: () => boolean;
 };
 
+export type DigestAlgorithm = 'MD5' | 'SHA-1' | 'SHA-256';
+
+export type Cryptography = {
+  getRandomBytes: (byteCount: number) => Uint8Array;
+  computeDigest: (algorithm: DigestAlgorithm, bytes: Uint8Array) => Promise<Uint8Array>;
+};
+
 export type TextFile = {
   name: string;
   mimeType: string;
@@ -101,6 +108,7 @@ export type Capabilities = CameraCapabilities & {
   authenticator: Authenticator;
   clipboard: Clipboard;
   deviceLocale: DeviceLocale;
+  cryptography: Cryptography;
   fileTransfer: FileTransfer;
   pushGateway: PushGateway;
   shareReceiver: ShareReceiver;
