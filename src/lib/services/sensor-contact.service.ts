@@ -2,7 +2,7 @@ import type { Database } from '@/lib/database/database';
 import type { PanelEvent } from '@/lib/database/schema';
 import type { EventType } from '@/types/event';
 import dayjs from 'dayjs';
-import { and, desc, eq, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import { events, zones } from '@/lib/database/schema';
 
 /** The panel reports a sensor as lost after this long without contact. */
@@ -26,6 +26,7 @@ export function refreshLastSeenAt(database: Database, changedEvent: PanelEvent):
     .where(and(
       eq(events.panelId, panelId),
       eq(events.zoneCode, zoneCode),
+      ne(events.source, 'app'),
       or(inArray(events.type, SENSOR_EVENT_TYPES), isNotNull(events.recoveredFault)),
     ))
     .orderBy(desc(events.at), desc(events.sequence))

@@ -1,0 +1,7 @@
+import type { OpenFault } from '@/lib/services/fault.service';
+import { listOpenFaults } from '@/lib/services/fault.service';
+import { useDatabaseQuery } from './use-database-query';
+
+export function useOpenFaults(panelId: string): OpenFault[] {
+  return useDatabaseQuery(['open-faults', panelId], database => listOpenFaults(database, panelId));
+}
