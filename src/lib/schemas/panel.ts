@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { cleanText } from '@/lib/protocol/text-normalization';
 import { USER_SLOTS } from '@/types/panel';
 import { toMessage } from './message-key';
-import { simNumberSchema } from './phone-number';
+import { optionalPhoneNumberSchema, simNumberSchema } from './phone-number';
 
 const PASSWORD_PATTERN = /^\d{4,6}$/;
 
@@ -27,4 +27,12 @@ export const editedPanelSchema = panelDetailsSchema.extend({
     .refine(password => password === '' || PASSWORD_PATTERN.test(password), toMessage('panels.errors.password')),
 });
 
+/** Every field may be empty. */
+export const emergencyDetailsSchema = z.object({
+  address: z.string().overwrite(cleanText).max(300, toMessage('panels.errors.addressTooLong')),
+  keyholderName: z.string().overwrite(cleanText).max(40, toMessage('panels.errors.nameTooLong')),
+  keyholderNumber: optionalPhoneNumberSchema,
+});
+
+export type EmergencyDetails = z.input<typeof emergencyDetailsSchema>;
 export type PanelInput = z.input<typeof newPanelSchema>;

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { cleanText } from '@/lib/protocol/text-normalization';
 import { toMessage } from './message-key';
 
+const PHONE_NUMBER_PATTERN = /^\+?\d{3,15}$/;
+
 /** Removes the formatting that people type and address books add. */
 export function normalizePhoneNumber(input: string): string {
   return cleanText(input)
@@ -18,4 +20,8 @@ export const simNumberSchema = z.string()
 
 export const phoneNumberSchema = z.string()
   .overwrite(normalizePhoneNumber)
-  .regex(/^\+?\d{3,15}$/, toMessage('common.errors.phoneNumber'));
+  .regex(PHONE_NUMBER_PATTERN, toMessage('common.errors.phoneNumber'));
+
+export const optionalPhoneNumberSchema = z.string()
+  .overwrite(normalizePhoneNumber)
+  .refine(phoneNumber => phoneNumber === '' || PHONE_NUMBER_PATTERN.test(phoneNumber), toMessage('common.errors.phoneNumber'));
