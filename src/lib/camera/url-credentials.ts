@@ -1,0 +1,114 @@
+import type { CameraUrl } from './camera-url';
+import { decodeUrlComponent, formatCameraUrl, parseValidCameraUrl } from './camera-url';
+
+/** An empty string stands for a value that the camera does not use. */
+export type CameraCredentials = {
+  username: string;
+  password: string;
+  token: string;
+};
+
+type CredentialName = keyof CameraCredentials;
+
+export type CredentialExtraction = {
+  /** The URLs without userinfo, and with `{username}`, `{password}` and `{token}` for the other credentials. */
+  urlTemplates: string[];
+  credentials: CameraCredentials;
+  /** True if one credential had two different values. */
+  hasConflict: boolean;
+};
+
+export const NO_CREDENTIALS: CameraCredentials = { username: '', password: '', token: '' };
+
+/** XMEye cameras also separate parameters with `_`. A name such as `profile_token` is no credential. */
+const PARAMETER_NAME_PATTERNS: Record<CredentialName, RegExp> = {
+  username: /[/?&;_]-?(?:user(?:_?name)?|usr|login(?:use)?|account|u)=/,
+  password: /[/?&;_]-?(?:pass(?:word|wd)?|pwd?|psw|loginpas)=/,
+  token: /[/?&;](?:(?:access|auth)?[_-]?token|(?:api|auth)?[_-]?key|auth|secret)=/,
+};
+const PATH_VALUE_END = /[&;/?]|_(?:password|channel)=|$/;
+const QUERY_VALUE_END = /&|$/;
+const PLACEHOLDER_PATTERN = /\{(username|password|token)\}/g;
+
+/** Matches `text` with any of its characters percent-encoded. */
+function createOccurrencePattern(text: string): string {
+  return Array.from(text, (character) => {
+    const encoded = Array.from(new TextEncoder().encode(character), byte => `%${byte.toString(16).padStart(2, '0')}`).join('');
+    return `(?:${encoded}|${encoded.toUpperCase()}|${character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&')})`;
+  }).join('');
+}
+
+function recordCredential(extraction: CredentialExtraction, name: CredentialName, value: string): void {
+  extraction.credentials[name] ||= value;
+  extraction.hasConflict ||= value !== '' && value !== extraction.credentials[name];
+}
+
+function replaceParameters(extraction: CredentialExtraction, path: string, name: CredentialName): string {
+  // The known value is tried first, because it can contain an unescaped separator.
+  const knownValue = createOccurrencePattern(extraction.credentials[name]);
+
+  function replaceParameter(parameter: string, prefix: string, value: string): string {
+    if (value === '' || value.search(PLACEHOLDER_PATTERN) === 0) {
+      return parameter;
+    }
+    if (new RegExp(`^${knownValue}$`).test(value)) {
+      return `${prefix}{${name}}`;
+    }
+    // Some cameras advertise a URL with a hash of the password, which is stored as the token.
+    const isPasswordHash = name === 'password' && !['', decodeUrlComponent(value)].includes(extraction.credentials.password);
+    const storedName = isPasswordHash ? 'token' : name;
+    recordCredential(extraction, storedName, decodeUrlComponent(value));
+    return `${prefix}{${storedName}}`;
+  }
+
+  function replaceInSection(section: string, valueEnd: RegExp): string {
+    const pattern = new RegExp(`(${PARAMETER_NAME_PATTERNS[name].source})(${knownValue}|.*?)(?=${valueEnd.source})`, 'gi');
+    return section.replace(pattern, replaceParameter);
+  }
+
+  const pathWithQueryReplaced = path.replace(/\?.*/, query => replaceInSection(query, QUERY_VALUE_END));
+  return replaceInSection(pathWithQueryReplaced, PATH_VALUE_END);
+}
+
+function replacePasswordOccurrences(path: string, password: string): string {
+  if (password === '') {
+    return path;
+  }
+  // The first alternative skips replaced parameters, which contain a password such as "pass".
+  const pattern = new RegExp(`((?:[a-z]+=)?${PLACEHOLDER_PATTERN.source})|${createOccurrencePattern(password)}`, 'g');
+  return path.replace(pattern, (_, replacedParameter: string | undefined) => replacedParameter ?? '{password}');
+}
+
+/** Moves the credentials out of one camera's `urls`, and merges them with `knownCredentials`. */
+export function extractCredentials(urls: CameraUrl[], knownCredentials: CameraCredentials): CredentialExtraction {
+  const extraction: CredentialExtraction = { urlTemplates: [], credentials: { ...knownCredentials }, hasConflict: false };
+  for (const { username, password } of urls) {
+    recordCredential(extraction, 'username', username);
+    recordCredential(extraction, 'password', password);
+  }
+  const urlsWithoutParameters = urls.map((url) => {
+    let { path } = url;
+    for (const name of ['password', 'username', 'token'] as const) {
+      path = replaceParameters(extraction, path, name);
+    }
+    return { ...url, username: '', password: '', path };
+  });
+  const urlTemplates = urlsWithoutParameters.map(url => formatCameraUrl({
+    ...url,
+    path: replacePasswordOccurrences(url.path, extraction.credentials.password),
+  }));
+  return { ...extraction, urlTemplates };
+}
+
+/** Substitutes the placeholders of `urlTemplate`, and escapes the characters that native URL parsers reject. */
+export function renderUrlTemplate(urlTemplate: string, credentials: CameraCredentials): string {
+  const url = parseValidCameraUrl(urlTemplate);
+  const path = url.path
+    .replace(PLACEHOLDER_PATTERN, (_, name: CredentialName) => encodeURIComponent(credentials[name]))
+    .replace(/[^\w\-.~:/?@!$&'()*+,;=%]|%(?![\da-f]{2})/giu, character => encodeURIComponent(character));
+  return formatCameraUrl({ ...url, path });
+}
+
+export function hasCredentialPlaceholder(urlTemplate: string): boolean {
+  return urlTemplate.search(PLACEHOLDER_PATTERN) !== -1;
+}

@@ -1,0 +1,74 @@
+import type { CameraCredentials } from '@/lib/camera/url-credentials';
+import * as z from 'zod';
+import { parseCameraUrl } from '@/lib/camera/camera-url';
+import { extractCredentials, hasCredentialPlaceholder, NO_CREDENTIALS } from '@/lib/camera/url-credentials';
+import { cleanText } from '@/lib/protocol/text-normalization';
+import { toMessage } from './message-key';
+
+export const MAX_CAMERA_NAME_LENGTH = 40;
+const MAX_CREDENTIAL_LENGTH = 128;
+
+type CameraUrls = { streamUrl: string; snapshotUrl: string | null };
+
+type SeparatedCamera = {
+  /** Safe to store in SQLite and to export. */
+  details: CameraUrls & { requiresLogin: boolean };
+  credentials: CameraCredentials;
+  hasConflict: boolean;
+};
+
+function separateCredentials({ streamUrl, snapshotUrl }: CameraUrls, knownCredentials: CameraCredentials): SeparatedCamera {
+  const urls = [streamUrl, snapshotUrl ?? ''].map(parseCameraUrl).filter(url => url !== null);
+  const { urlTemplates, credentials, hasConflict } = extractCredentials(urls, knownCredentials);
+  const requiresLogin = Object.values(credentials).some(value => value !== '') || urlTemplates.some(hasCredentialPlaceholder);
+  return { details: { streamUrl: urlTemplates[0] ?? '', snapshotUrl: urlTemplates[1] ?? null, requiresLogin }, credentials, hasConflict };
+}
+
+/** The login is sent to both URLs, so they must name one host. */
+function hasSingleHost({ streamUrl, snapshotUrl }: CameraUrls): boolean {
+  const [streamHost, snapshotHost] = [streamUrl, snapshotUrl ?? ''].map(url => parseCameraUrl(url)?.host);
+  return streamHost === undefined || snapshotHost === undefined || streamHost === snapshotHost;
+}
+
+const SINGLE_HOST_ISSUE = { path: ['snapshotUrl'], message: toMessage('camera.errors.snapshotHost') };
+
+const nameSchema = z.string()
+  .overwrite(cleanText)
+  .min(1, toMessage('camera.errors.nameRequired'))
+  .max(MAX_CAMERA_NAME_LENGTH, toMessage('camera.errors.nameTooLong'));
+
+const streamUrlSchema = z.string().overwrite(cleanText).refine(url => parseCameraUrl(url) !== null, toMessage('camera.errors.streamUrl'));
+
+const snapshotUrlSchema = z.string()
+  .overwrite(cleanText)
+  .refine(url => url === '' || parseCameraUrl(url)?.scheme.startsWith('http'), toMessage('camera.errors.snapshotUrl'));
+
+/** Not normalized, because the camera compares the exact characters. */
+const credentialSchema = z.string()
+  .overwrite(text => text.replace(/[\p{Cc}\p{Cf}]/gu, '').trim())
+  .max(MAX_CREDENTIAL_LENGTH, toMessage('camera.errors.credentialTooLong'));
+
+export const cameraLoginSchema = z.object({ username: credentialSchema, password: credentialSchema, token: z.string().trim() });
+
+/** The camera form. Its output separates the fields for SQLite from the `credentials`. */
+export const cameraSchema = z
+  .object({ name: nameSchema, streamUrl: streamUrlSchema, snapshotUrl: snapshotUrlSchema, username: credentialSchema, password: credentialSchema, isShared: z.boolean() })
+  .refine(hasSingleHost, SINGLE_HOST_ISSUE)
+  .transform(({ name, username, password, isShared, ...urls }, context) => {
+    const { details, credentials, hasConflict } = separateCredentials(urls, { username, password, token: '' });
+    if (hasConflict) {
+      context.addIssue({ code: 'custom', path: ['streamUrl'], message: toMessage('camera.errors.conflictingLogins') });
+    }
+    return { details: { name, ...details }, credentials, isShared };
+  });
+
+/** A camera in a setup file. Parsing discards any credentials that its URLs contain. */
+export const exportedCameraSchema = z
+  .object({ name: nameSchema, streamUrl: streamUrlSchema, snapshotUrl: snapshotUrlSchema.nullable(), requiresLogin: z.boolean() })
+  .refine(hasSingleHost, SINGLE_HOST_ISSUE)
+  .transform(({ name, requiresLogin, ...urls }) => {
+    const { details } = separateCredentials(urls, NO_CREDENTIALS);
+    return { name, ...details, requiresLogin: requiresLogin || details.requiresLogin };
+  });
+
+export type CameraInput = z.input<typeof cameraSchema>;
