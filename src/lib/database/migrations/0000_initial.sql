@@ -5,6 +5,7 @@ CREATE TABLE `cameras` (
 	`streamUrl` text NOT NULL,
 	`snapshotUrl` text,
 	`username` text,
+	`requiresLogin` integer DEFAULT false NOT NULL,
 	`lastSnapshotUri` text,
 	`lastSnapshotAt` integer,
 	`createdAt` integer NOT NULL,
