@@ -1,4 +1,6 @@
 import type { FileTransfer } from '@/types/capabilities';
-import { createFakeFileTransfer } from './fakes/fake-file-transfer';
+import { Platform } from 'react-native';
+import { fileTransfer } from '@/lib/device/file-transfer';
+import { browserFileTransfer } from './browser/browser-file-transfer';
 
-export const devFileTransfer: FileTransfer = createFakeFileTransfer();
+export const devFileTransfer: FileTransfer = Platform.OS === 'web' ? browserFileTransfer : fileTransfer;
