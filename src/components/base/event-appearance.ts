@@ -1,14 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { IconName, Tone } from '@/components/ui';
-import type { PanelEvent } from '@/lib/database/schema';
+import type { EventContent } from '@/lib/i18n/describe-event';
 import type { EventType } from '@/types/event';
-import { OUTPUT_ACTIONS } from '@/lib/protocol/control-actions';
-import { OUTPUTS } from '@/types/panel';
+import { getEventTitle } from '@/lib/i18n/describe-event';
 
-type EventContent = Omit<PanelEvent, 'id' | 'sequence'>;
-type EventAppearance = { icon: IconName; tone: Tone; title: string };
+export type EventIcon = { icon: IconName; tone: Tone };
 
-export const EVENT_TYPE_ICONS: Record<EventType, { icon: IconName; tone: Tone }> = {
+export const EVENT_TYPE_ICONS: Record<EventType, EventIcon> = {
   alarm: { icon: 'alarm-light', tone: 'danger' },
   arm: { icon: 'shield-lock', tone: 'positive' },
   homeArm: { icon: 'shield-home', tone: 'info' },
@@ -27,28 +25,23 @@ export const EVENT_TYPE_ICONS: Record<EventType, { icon: IconName; tone: Tone }>
   other: { icon: 'message-text-outline', tone: 'neutral' },
 };
 
-/** An `other` event can still be a rejection, a recovery, an output report or a confirmation. */
-function getOtherEventAppearance(event: EventContent, t: TFunction): EventAppearance {
+function getOtherEventIcon(event: EventContent): EventIcon {
   if (event.isRejection) {
-    return { icon: 'close-octagon-outline', tone: 'danger', title: t('eventTitles.rejection') };
+    return { icon: 'close-octagon-outline', tone: 'danger' };
   }
   if (event.recoveredFault) {
-    return { icon: 'check-circle-outline', tone: 'positive', title: t(`eventTitles.recoveries.${event.recoveredFault}`) };
+    return event.source === 'app' ? { icon: 'wrench-outline', tone: 'neutral' } : { icon: 'check-circle-outline', tone: 'positive' };
   }
-  const outputTitles = OUTPUTS
-    .filter(output => output in event.outputs)
-    .map(output => t(`commands.actions.${OUTPUT_ACTIONS[output][event.outputs[output] ? 'on' : 'off']}`));
-  if (outputTitles.length > 0) {
-    return { icon: 'electric-switch', tone: 'info', title: outputTitles.join(', ') };
-  }
-  return { ...EVENT_TYPE_ICONS.other, title: t(event.commandId ? 'eventTitles.acknowledgement' : 'eventTitles.types.other') };
+  return Object.keys(event.outputs).length > 0 ? { icon: 'electric-switch', tone: 'info' } : EVENT_TYPE_ICONS.other;
 }
 
-export function getEventAppearance(event: EventContent, t: TFunction): EventAppearance {
-  const typeTitle = event.type === 'door' && event.doorState ? t(`eventTitles.doors.${event.doorState}`) : t(`eventTitles.types.${event.type}`);
-  const appearance = event.type === 'other' ? getOtherEventAppearance(event, t) : { ...EVENT_TYPE_ICONS[event.type], title: typeTitle };
-  if (event.zoneCode === null) {
-    return appearance;
+function getEventIcon(event: EventContent): EventIcon {
+  if (event.type === 'door' && event.doorState === 'closed') {
+    return { icon: 'door-closed', tone: 'info' };
   }
-  return { ...appearance, title: `${appearance.title} · ${event.sensorName ?? event.zoneCode}` };
+  return event.type === 'other' ? getOtherEventIcon(event) : EVENT_TYPE_ICONS[event.type];
+}
+
+export function getEventAppearance(event: EventContent, t: TFunction): EventIcon & { title: string } {
+  return { ...getEventIcon(event), title: getEventTitle(event, t) };
 }
