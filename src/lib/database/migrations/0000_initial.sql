@@ -113,7 +113,7 @@ CREATE TABLE `alertNumbers` (
 	`position` integer NOT NULL,
 	`number` text NOT NULL,
 	`syncStatus` text DEFAULT 'unsent' NOT NULL,
-	`syncCommandId` text,
+	`syncAttempt` text,
 	`mayBeOnPanel` integer DEFAULT false NOT NULL,
 	`isDeleted` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`panelId`) REFERENCES `panels`(`id`) ON UPDATE no action ON DELETE cascade
@@ -127,7 +127,7 @@ CREATE TABLE `contactIdConfigs` (
 	`account` text NOT NULL,
 	`cycleHours` integer NOT NULL,
 	`syncStatus` text DEFAULT 'unsent' NOT NULL,
-	`syncCommandId` text,
+	`syncAttempt` text,
 	FOREIGN KEY (`panelId`) REFERENCES `panels`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -139,7 +139,7 @@ CREATE TABLE `rfidCards` (
 	`zoneIndex` integer NOT NULL,
 	`notify` integer NOT NULL,
 	`syncStatus` text DEFAULT 'unsent' NOT NULL,
-	`syncCommandId` text,
+	`syncAttempt` text,
 	FOREIGN KEY (`panelId`) REFERENCES `panels`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -154,7 +154,7 @@ CREATE TABLE `schedules` (
 	`mode` text NOT NULL,
 	`enabled` integer NOT NULL,
 	`syncStatus` text DEFAULT 'unsent' NOT NULL,
-	`syncCommandId` text,
+	`syncAttempt` text,
 	`mayBeOnPanel` integer DEFAULT false NOT NULL,
 	`isDeleted` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`panelId`) REFERENCES `panels`(`id`) ON UPDATE no action ON DELETE cascade
@@ -177,7 +177,7 @@ CREATE TABLE `zones` (
 	`doorStateEventId` text,
 	`lastSeenAt` integer,
 	`syncStatus` text DEFAULT 'unsent' NOT NULL,
-	`syncCommandId` text,
+	`syncAttempt` text,
 	FOREIGN KEY (`panelId`) REFERENCES `panels`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
