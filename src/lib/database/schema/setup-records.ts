@@ -1,15 +1,14 @@
-import type { AlertNumberKind, ScheduleMode, SyncStatus } from '@/types/setup';
+import type { AlertNumberKind, ScheduleMode, SyncAttempt, SyncStatus } from '@/types/setup';
 import type { DoorState, SensorType, ZoneAttribute } from '@/types/zone';
 import { integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 import { panelChildColumns } from './panels';
 
 const syncColumns = {
   syncStatus: text().$type<SyncStatus>().notNull().default('unsent'),
-  /** The command that carries the record's current values. */
-  syncCommandId: text(),
+  syncAttempt: text({ mode: 'json' }).$type<SyncAttempt>(),
 };
 
-/** A slot that the panel may hold stays in the table after deletion, until the panel has cleared it. */
+/** A deleted slot keeps its row, because the panel may hold the slot until a command clears it. */
 const clearableSlotColumns = {
   mayBeOnPanel: integer({ mode: 'boolean' }).notNull().default(false),
   isDeleted: integer({ mode: 'boolean' }).notNull().default(false),

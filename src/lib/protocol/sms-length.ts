@@ -1,0 +1,29 @@
+import { SegmentedMessage } from 'sms-segments-calculator';
+
+const ENCODINGS = {
+  'GSM-7': { bitsPerUnit: 7, limit: 160 },
+  'UCS-2': { bitsPerUnit: 16, limit: 70 },
+};
+
+export type SmsMeasurement = {
+  encoding: keyof typeof ENCODINGS;
+  /** Septets in GSM-7, UTF-16 code units in UCS-2. */
+  length: number;
+  /** The greatest `length` of one SMS. */
+  limit: number;
+};
+
+export function measureSms(text: string): SmsMeasurement {
+  const { encodingName: encoding, messageSize } = new SegmentedMessage(text);
+  const { bitsPerUnit, limit } = ENCODINGS[encoding];
+  return { encoding, length: messageSize / bitsPerUnit, limit };
+}
+
+export function fitsInOneSms(text: string): boolean {
+  // A text within the UCS-2 limit fits in either encoding, which saves the slower measurement.
+  if (text.length <= ENCODINGS['UCS-2'].limit) {
+    return true;
+  }
+  const { length, limit } = measureSms(text);
+  return length <= limit;
+}

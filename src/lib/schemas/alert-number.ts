@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { ALERT_NUMBER_KINDS, ALERT_NUMBER_POSITIONS } from '@/types/setup';
+import { toMessage } from './message-key';
+import { normalizePhoneNumber, phoneNumberSchema } from './phone-number';
+
+export const alertNumberSchema = z.object({
+  kind: z.enum(ALERT_NUMBER_KINDS),
+  position: z.number(),
+  number: phoneNumberSchema,
+}).refine(
+  ({ kind, position }) => ALERT_NUMBER_POSITIONS[kind].includes(position),
+  { path: ['position'], error: toMessage('alertNumbers.errors.limit') },
+);
+
+export type AlertNumberValues = z.output<typeof alertNumberSchema>;
+
+type ListedNumber = Pick<AlertNumberValues, 'kind' | 'number'>;
+
+/** Returns the first of `otherEntries` that has the kind and, ignoring formatting, the number of `entry`. */
+export function findDuplicateNumber<T extends ListedNumber>(entry: ListedNumber, otherEntries: T[]): T | null {
+  const number = normalizePhoneNumber(entry.number);
+  return otherEntries.find(other => other.kind === entry.kind && normalizePhoneNumber(other.number) === number) ?? null;
+}

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { SENSOR_TYPES, ZONE_ATTRIBUTES, ZONE_CODES } from '@/types/zone';
+import { toMessage } from './message-key';
+import { setupNameSchema } from './setup-name';
+
+/** A zone that is set up. One that is not has an empty name, which this schema rejects. */
+export const zoneSchema = z.object({
+  code: z.enum(ZONE_CODES, toMessage('zones.errors.code')),
+  name: setupNameSchema,
+  attribute: z.enum(ZONE_ATTRIBUTES),
+  sensorType: z.enum(SENSOR_TYPES),
+  bypass: z.boolean(),
+  delayAlarm: z.boolean(),
+  siren: z.boolean(),
+});
+
+export type ZoneValues = z.output<typeof zoneSchema>;
