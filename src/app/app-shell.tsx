@@ -12,6 +12,7 @@ import { PasswordSheet } from '@/features/panels/password-sheet';
 import { ActivePanelContext } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { findActivePanel } from '@/lib/services/panel-query.service';
+import { AppearanceSync } from './appearance-sync';
 import { ClockRefresh } from './clock-refresh';
 import { RootNavigator } from './navigation/root-navigator';
 
@@ -31,6 +32,7 @@ export function AppShell(): ReactNode {
           <PasswordSheet />
           <ConfirmationSheet />
         </BottomSheetModalProvider>
+        <AppearanceSync />
         <ClockRefresh />
         <IncomingTextListener />
       </NavigationContainer>

@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FlashNoticeHost } from '@/components/ui';
 import { initializeI18n } from '@/lib/i18n/initialize-i18n';
+import { resolveLanguage } from '@/lib/i18n/language';
 import { ErrorScreen } from './error-screen';
 import { createQueryClient } from './query-client';
 import { Startup } from './startup';
@@ -21,7 +22,8 @@ export type AppProps = {
 };
 
 export function App(props: AppProps): ReactNode {
-  const [i18n] = useState(initializeI18n);
+  // The stored language replaces this one once the database is open. The error screen may come first.
+  const [i18n] = useState(() => initializeI18n(resolveLanguage('system', props.capabilities.deviceLocale.getLanguageCodes())));
   const [queryClient] = useState(createQueryClient);
 
   return (

@@ -8,17 +8,29 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import { Uniwind } from 'uniwind';
 import { DependenciesContext } from '@/hooks/use-dependencies';
 import { prepareDatabase } from '@/lib/database/prepare-database';
+import { applyLanguage } from '@/lib/i18n/language';
+import { getDisplayLanguage, getPreferences } from '@/lib/services/preference.service';
 import { AppShell } from './app-shell';
 import { ErrorScreen } from './error-screen';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 
+/** Runs before the first render, so that no frame has the wrong language or theme. */
+function restorePreferences(dependencies: AppDependencies): void {
+  const { theme } = getPreferences(dependencies.database);
+  applyLanguage(getDisplayLanguage(dependencies));
+  Uniwind.setTheme(theme);
+}
+
 async function loadDependencies({ capabilities, openDatabase }: AppProps): Promise<AppDependencies> {
   const database = await openDatabase();
   await prepareDatabase(database);
-  return { ...capabilities, database };
+  const dependencies = { ...capabilities, database };
+  restorePreferences(dependencies);
+  return dependencies;
 }
 
 /** Loads the fonts and the database behind the splash screen. A database that fails to open is never reset. */

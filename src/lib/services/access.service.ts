@@ -5,8 +5,12 @@ import { CancellationError, UserFacingError } from '@/lib/errors';
 import { getPanel, listPanels } from './panel-query.service';
 import { getPreferences } from './preference.service';
 
-async function authenticateUser({ authenticator }: AppDependencies): Promise<void> {
-  if (await authenticator.authenticate(t('common.authenticationPrompt')) === 'cancelled') {
+/** Resolves if the user authenticates, or if the phone has no passcode: removing it required the passcode. */
+export async function authenticateUser({ authenticator }: AppDependencies): Promise<void> {
+  const result = await authenticator.authenticate(t('common.authenticationPrompt')).catch(() => {
+    throw new UserFacingError('appLock.authenticationFailed', 'Authenticator.authenticate rejected');
+  });
+  if (result === 'cancelled') {
     throw new CancellationError('Authenticator.authenticate returned cancelled');
   }
 }

@@ -1,0 +1,7 @@
+import type { Preferences } from '@/lib/database/schema';
+import { getPreferences } from '@/lib/services/preference.service';
+import { useDatabaseQuery } from './use-database-query';
+
+export function usePreferences(): Preferences {
+  return useDatabaseQuery(['preferences'], getPreferences);
+}
