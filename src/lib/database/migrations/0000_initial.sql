@@ -59,6 +59,7 @@ CREATE INDEX `events_by_time` ON `events` (`panelId`,`at`);--> statement-breakpo
 CREATE INDEX `events_by_type` ON `events` (`panelId`,`type`,`at`);--> statement-breakpoint
 CREATE INDEX `events_by_zone` ON `events` (`panelId`,`zoneCode`,`at`);--> statement-breakpoint
 CREATE INDEX `events_by_type_and_zone` ON `events` (`panelId`,`type`,`zoneCode`,`at`);--> statement-breakpoint
+CREATE INDEX `events_by_recovery` ON `events` (`panelId`,`recoveredFault`,`zoneCode`,`at`) WHERE "events"."recoveredFault" IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `panels` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
