@@ -1,6 +1,7 @@
 import type { EventSource, EventType, FaultType } from '@/types/event';
 import type { KnownArmState, OutputStates } from '@/types/panel';
 import type { KnownDoorState } from '@/types/zone';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { panelChildColumns } from './panels';
 
@@ -29,6 +30,7 @@ export const events = sqliteTable('events', {
   index('events_by_type').on(table.panelId, table.type, table.at),
   index('events_by_zone').on(table.panelId, table.zoneCode, table.at),
   index('events_by_type_and_zone').on(table.panelId, table.type, table.zoneCode, table.at),
+  index('events_by_recovery').on(table.panelId, table.recoveredFault, table.zoneCode, table.at).where(sql`${table.recoveredFault} IS NOT NULL`),
 ]);
 
 export type PanelEvent = typeof events.$inferSelect;
