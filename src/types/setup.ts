@@ -8,8 +8,8 @@ export type SyncAttempt = {
   commandIds: string[];
   /** Above 1 only if the record does not fit in one SMS. */
   partCount: number;
-  /** Other commands whose replies cannot be told from this record's. They must be confirmed too. */
-  ambiguousCommandIds: string[];
+  /** Setup commands that awaited a reply at the same time, and whose reply could be taken for this record's. */
+  concurrentCommandIds: string[];
   /** True if the acknowledgement cited another record of the same SMS. */
   isOmittedFromReply: boolean;
   failureReason: CommandFailureReason | null;

@@ -2,6 +2,7 @@ import type { Command } from '@/lib/database/schema';
 import type { CommandAction } from '@/types/command';
 import type { ParsedMessage } from '@/types/message';
 import type { KnownArmState, OneKeyMode } from '@/types/panel';
+import { SETUP_ACTIONS } from '@/types/command';
 import { OUTPUTS } from '@/types/panel';
 import { OUTPUT_ACTIONS } from './control-actions';
 
@@ -19,10 +20,21 @@ export function getExpectedArmState(command: CommandRequest): KnownArmState | un
   return EXPECTED_ARM_STATES[command.oneKeyMode ?? command.action];
 }
 
-/** True if `message` cites no zone or slot, or cites one that `command` writes. */
-function citesOnlySubjectsOf(command: CommandRequest, message: ParsedMessage): boolean {
+export function isSetupCommand(command: CommandRequest): boolean {
+  return SETUP_ACTIONS.some(action => action === command.action);
+}
+
+/** Returns the zone code or slot number in `message`, preferring the kind that `command` writes. */
+export function getCitedSubject(message: ParsedMessage, command: CommandRequest): string | null {
   const citedSubject = command.action === 'zoneSet' ? message.zoneCode ?? message.slot : message.slot ?? message.zoneCode;
-  return citedSubject === null || command.subjects.includes(String(citedSubject));
+  return citedSubject?.toString() ?? null;
+}
+
+/** False if `message` names another kind of record, or a zone or slot that `command` does not write. */
+export function canReferToSetupCommand(message: ParsedMessage, command: CommandRequest): boolean {
+  const citedAction = message.setupAction ?? command.action;
+  const citedSubject = getCitedSubject(message, command);
+  return citedAction === command.action && (citedSubject === null || command.subjects.includes(citedSubject));
 }
 
 function confirmsCommand(message: ParsedMessage, command: CommandRequest): boolean {
@@ -40,21 +52,33 @@ function confirmsCommand(message: ParsedMessage, command: CommandRequest): boole
   if (command.action === 'query') {
     return reportsState;
   }
-  return message.isAcknowledgement && !reportsState && citesOnlySubjectsOf(command, message);
+  return message.isAcknowledgement && !reportsState && message.recoveredFault === null && canReferToSetupCommand(message, command);
 }
 
 function rejectsCommand(message: ParsedMessage, command: CommandRequest): boolean {
-  return command.subjects.length === 0 || citesOnlySubjectsOf(command, message);
+  return !isSetupCommand(command) || canReferToSetupCommand(message, command);
+}
+
+/** A bare "OK" that follows a control command may be the reply to that one, so it confirms no older setup command. */
+function listCandidates<T extends CommandRequest>(message: ParsedMessage, openCommands: T[]): T[] {
+  const newestByTarget = openCommands.filter(command => command === openCommands.find(other => other.target === command.target));
+  const isBareAcknowledgement = message.isAcknowledgement && !message.setupAction && message.zoneCode === null && message.slot === null;
+  if (!isBareAcknowledgement) {
+    return newestByTarget;
+  }
+  return newestByTarget.filter((command, index) => !isSetupCommand(command) || newestByTarget.slice(0, index).every(isSetupCommand));
 }
 
 /**
  * Finds the one command that `message` confirms or rejects. `openCommands` is ordered newest first,
- * and only the newest command for each target is a candidate.
+ * and only the newest command for each target is a candidate. Among setup commands the oldest wins,
+ * because the panel answers the messages of a sync in order.
  */
 export function findAnsweredCommand<T extends CommandRequest>(message: ParsedMessage, openCommands: T[]): T | null {
   const answersCommand = message.isRejection ? rejectsCommand : confirmsCommand;
-  const candidates = openCommands.filter(command => command === openCommands.find(other => other.target === command.target));
-  return candidates.find(command => answersCommand(message, command)) ?? null;
+  const matches = listCandidates(message, openCommands).filter(command => answersCommand(message, command));
+  const [newestMatch = null] = matches;
+  return newestMatch && isSetupCommand(newestMatch) ? matches.findLast(isSetupCommand) ?? null : newestMatch;
 }
 
 type ReplyContext = {

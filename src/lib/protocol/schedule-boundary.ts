@@ -2,6 +2,7 @@ import type { Dayjs } from 'dayjs';
 import type { Schedule } from '@/lib/database/schema';
 import type { KnownArmState } from '@/types/panel';
 import dayjs from 'dayjs';
+import { isOvernight } from './schedule-periods';
 
 type ScheduleTimes = Pick<Schedule, 'days' | 'armTime' | 'disarmTime' | 'mode'>;
 
@@ -21,11 +22,18 @@ function listBoundariesOfArmDay(schedule: ScheduleTimes, day: Dayjs): ScheduleBo
   if ((schedule.days & (1 << mondayBasedDayIndex)) === 0) {
     return [];
   }
-  const disarmDay = schedule.disarmTime < schedule.armTime ? day.add(1, 'day') : day;
+  const disarmDay = isOvernight(schedule) ? day.add(1, 'day') : day;
   return [
     { at: getInstantOnDay(day, schedule.armTime), armState: schedule.mode },
     { at: getInstantOnDay(disarmDay, schedule.disarmTime), armState: 'disarmed' },
   ];
+}
+
+/** Where one period ends as the next begins, returns the boundary that arms. */
+export function findEarliestBoundary<T extends ScheduleBoundary>(boundaries: T[]): T | null {
+  const earliestAt = Math.min(...boundaries.map(boundary => boundary.at));
+  const earliestBoundaries = boundaries.filter(boundary => boundary.at === earliestAt);
+  return earliestBoundaries.find(boundary => boundary.armState !== 'disarmed') ?? earliestBoundaries[0] ?? null;
 }
 
 export function findNextScheduleBoundary(schedules: ScheduleTimes[], after: number): ScheduleBoundary | null {
@@ -33,5 +41,5 @@ export function findNextScheduleBoundary(schedules: ScheduleTimes[], after: numb
   const boundaries = schedules
     .flatMap(schedule => days.flatMap(day => listBoundariesOfArmDay(schedule, day)))
     .filter(boundary => boundary.at > after);
-  return boundaries.sort((first, second) => first.at - second.at)[0] ?? null;
+  return findEarliestBoundary(boundaries);
 }
