@@ -1,6 +1,10 @@
 import type { MessageSource } from '@/types/event';
 import { create } from 'zustand';
 import { createId } from '@/lib/database/create-id';
+import { MAX_MESSAGE_LENGTH } from '@/types/message';
+
+/** A text field is slow with a huge text. This is well over the limit, so a text that is cut to it is still refused. */
+export const MAX_REVIEW_TEXT_LENGTH = 2 * MAX_MESSAGE_LENGTH;
 
 export type MessageReview = {
   id: string;
@@ -8,15 +12,31 @@ export type MessageReview = {
   source: MessageSource;
   /** Null if the text came from outside the app, so that the user has to choose among several panels. */
   panelId: string | null;
+  /** Defaults to the time at which the user adds the text. */
+  at?: number;
 };
 
-/** The texts that wait for the paste sheet, oldest first. */
-export const useMessageReviewStore = create<{ queue: MessageReview[] }>(() => ({ queue: [] }));
+type MessageEdits = Partial<Pick<MessageReview, 'text' | 'panelId' | 'at'>>;
 
-export function enqueueMessageReview(review: Omit<MessageReview, 'id'>): void {
-  useMessageReviewStore.setState(({ queue }) => ({ queue: [...queue, { ...review, id: createId() }] }));
+type MessageReviewState = {
+  /** The texts that wait for the paste sheet, oldest first. */
+  queue: MessageReview[];
+  /** The user's changes to the oldest text. They are kept here because the app lock unmounts the sheet. */
+  edits: MessageEdits;
+};
+
+export const useMessageReviewStore = create<MessageReviewState>(() => ({ queue: [], edits: {} }));
+
+export function enqueueMessageReview(message: Omit<MessageReview, 'id'>): void {
+  const review = { ...message, id: createId(), text: message.text.slice(0, MAX_REVIEW_TEXT_LENGTH) };
+  useMessageReviewStore.setState(({ queue }) => ({ queue: [...queue, review] }));
 }
 
+export function editMessageReview(changes: MessageEdits): void {
+  useMessageReviewStore.setState(({ queue, edits }) => ({ edits: queue.length > 0 ? { ...edits, ...changes } : {} }));
+}
+
+/** Ignores a `reviewId` that is already closed, as after a second tap during the sheet's exit animation. */
 export function closeMessageReview(reviewId: string): void {
-  useMessageReviewStore.setState(({ queue }) => ({ queue: queue.filter(review => review.id !== reviewId) }));
+  useMessageReviewStore.setState(state => state.queue[0]?.id === reviewId ? { queue: state.queue.slice(1), edits: {} } : state);
 }

@@ -1,16 +1,29 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { IncomingMessage } from '@/lib/services/message-validation.service';
 import type { MessagePreview } from '@/lib/services/message.service';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { UserFacingError } from '@/lib/errors';
+import { describeError } from '@/lib/i18n/describe-error';
 import { previewMessage } from '@/lib/services/message.service';
 
-/** `message` is null until the user has chosen a panel. */
-export function useMessagePreview(message: IncomingMessage | null): UseQueryResult<MessagePreview> {
+type PreviewResult = {
+  preview?: MessagePreview;
+  textError?: string;
+  timeError?: string;
+};
+
+function assignErrorToField(error: unknown): PreviewResult {
+  const isTimeError = error instanceof UserFacingError && error.messageKey === 'paste.errors.futureTime';
+  return isTimeError ? { timeError: describeError(error) } : { textError: describeError(error) };
+}
+
+/** `message` is null until the user has chosen a panel. The previous result stays until the next one is ready. */
+export function useMessagePreview(message: IncomingMessage | null): PreviewResult {
   const dependencies = useDependencies();
-  return useQuery({
+  const { data } = useQuery<PreviewResult>({
     queryKey: ['message-preview', message],
-    queryFn: message ? () => previewMessage(dependencies, message) : skipToken,
+    queryFn: message ? () => previewMessage(dependencies, message).then(preview => ({ preview }), assignErrorToField) : skipToken,
     placeholderData: keepPreviousData,
   });
+  return data ?? {};
 }
