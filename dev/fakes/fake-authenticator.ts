@@ -1,8 +1,8 @@
 import type { AuthenticationResult, Authenticator } from '@/types/capabilities';
 
 export type FakeAuthenticator = Authenticator & {
-  /** The result of the next prompts. */
-  result: AuthenticationResult;
+  /** The result of the next prompts. `error` rejects, as the adapter does after a lockout. */
+  result: AuthenticationResult | 'error';
   promptCount: number;
 };
 
@@ -13,6 +13,9 @@ export function createFakeAuthenticator(): FakeAuthenticator {
     isAvailable: async () => authenticator.result !== 'unavailable',
     async authenticate() {
       authenticator.promptCount += 1;
+      if (authenticator.result === 'error') {
+        throw new Error('FakeAuthenticator.result is error');
+      }
       return authenticator.result;
     },
   };

@@ -9,7 +9,6 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FlashNoticeHost } from '@/components/ui';
 import { initializeI18n } from '@/lib/i18n/initialize-i18n';
 import { resolveLanguage } from '@/lib/i18n/language';
 import { ErrorScreen } from './error-screen';
@@ -38,7 +37,6 @@ export function App(props: AppProps): ReactNode {
               >
                 <Startup {...props} />
               </ErrorBoundary>
-              <FlashNoticeHost />
               <StatusBar style="auto" />
             </QueryClientProvider>
           </I18nextProvider>

@@ -1,3 +1,4 @@
 export type SettingsParamList = {
   About: undefined;
+  License: { licenseId: string };
 };

@@ -19,6 +19,7 @@ export const SETUP_LINKS: SettingsLink[] = [
   { routeName: 'Schedules', icon: 'calendar-clock-outline', tone: 'info' },
   { routeName: 'AlertNumbers', icon: 'phone-alert-outline', tone: 'warning' },
   { routeName: 'ContactId', icon: 'headset', tone: 'danger' },
+  { routeName: 'Sync', icon: 'message-arrow-right-outline', tone: 'info' },
   { routeName: 'Profiles', icon: 'message-cog-outline', tone: 'positive' },
   { routeName: 'AlertLink', icon: 'message-flash-outline', tone: 'violet' },
 ];

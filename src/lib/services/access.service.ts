@@ -5,6 +5,10 @@ import { CancellationError, UserFacingError } from '@/lib/errors';
 import { getPanel, listPanels } from './panel-query.service';
 import { getPreferences } from './preference.service';
 
+function isAnyPanelControlOnly(database: Database): boolean {
+  return listPanels(database).some(panel => panel.controlOnly);
+}
+
 /** Resolves if the user authenticates, or if the phone has no passcode: removing it required the passcode. */
 export async function authenticateUser({ authenticator }: AppDependencies): Promise<void> {
   const result = await authenticator.authenticate(t('common.authenticationPrompt')).catch(() => {
@@ -24,7 +28,15 @@ export async function authenticateIfAppLockIsEnabled(dependencies: AppDependenci
 
 /** Call before anything that could bypass control-only mode. */
 export async function authenticateIfAnyPanelIsControlOnly(dependencies: AppDependencies): Promise<void> {
-  if (listPanels(dependencies.database).some(panel => panel.controlOnly)) {
+  if (isAnyPanelControlOnly(dependencies.database)) {
+    await authenticateUser(dependencies);
+  }
+}
+
+/** Call before anything that can do both. It prompts at most once. */
+export async function authenticateIfAppLockOrControlOnly(dependencies: AppDependencies): Promise<void> {
+  const { database } = dependencies;
+  if (getPreferences(database).isAppLockEnabled || isAnyPanelControlOnly(database)) {
     await authenticateUser(dependencies);
   }
 }
