@@ -1,9 +1,12 @@
+import type { SetupMemory } from './setup-memory';
 import type { KnownArmState, Output } from '@/types/panel';
 import { OUTPUTS } from '@/types/panel';
+import { applySetupLines, createSetupMemory } from './setup-memory';
 
 export type SimulatorState = {
   armState: KnownArmState;
   outputs: Record<Output, boolean>;
+  setup: SetupMemory;
 };
 
 /** A panel that speaks the default profile. It shares no code with the app's templates or parser. */
@@ -19,7 +22,7 @@ const ARM_STATE_TEXTS: Record<KnownArmState, string> = { away: 'System armed', h
 const OUTPUT_NAMES: Record<Output, string> = { relay1: 'Relay 1', relay2: 'Relay 2', rfidSwitch: 'RFID switch' };
 
 export function createPanelSimulator(password: string): PanelSimulator {
-  const state: SimulatorState = { armState: 'disarmed', outputs: { relay1: false, relay2: false, rfidSwitch: false } };
+  const state: SimulatorState = { armState: 'disarmed', outputs: { relay1: false, relay2: false, rfidSwitch: false }, setup: createSetupMemory() };
 
   function describeOutput(output: Output): string {
     return `${OUTPUT_NAMES[output]} ${state.outputs[output] ? 'on' : 'off'}`;
@@ -53,10 +56,13 @@ export function createPanelSimulator(password: string): PanelSimulator {
   ]);
 
   function receiveSms(text: string): string {
-    if (!text.startsWith(password)) {
+    const lines = text.split('\n');
+    if (!lines.every(line => line.startsWith(password))) {
       return 'Wrong password';
     }
-    return commandHandlers.get(text.slice(password.length))?.() ?? 'Invalid command';
+    return commandHandlers.get(text.slice(password.length))?.()
+      ?? applySetupLines(state.setup, lines.map(line => line.slice(password.length)))
+      ?? 'Invalid command';
   }
 
   return { state, receiveSms, pressKeypad: setArmState };

@@ -1,20 +1,31 @@
 import type { Database } from '@/lib/database/database';
 import type { Command } from '@/lib/database/schema';
 import type { AppDependencies } from '@/lib/dependencies';
-import { and, eq, inArray } from 'drizzle-orm';
+import type { ParsedMessage } from '@/types/message';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { commands, panels } from '@/lib/database/schema';
 import { getConfirmationDeadline, isInConfirmationWindow } from '@/lib/protocol/confirmation-window';
+import { isSetupCommand } from '@/lib/protocol/reply-matching';
+import { recordAcknowledgement, refreshSyncStates } from './sync-attempt.service';
 
 type CommandTransition = Pick<Command, 'state'> & Partial<Pick<Command, 'failureReason' | 'sentAt' | 'confirmedAt'>>;
 
 /** Every change of a command's state goes through this function. The caller owns the transaction. */
 export function transitionCommand(database: Database, command: Command, transition: CommandTransition): void {
   database.update(commands).set(transition).where(eq(commands.id, command.id)).run();
+  if (isSetupCommand(command)) {
+    refreshSyncStates(database, command);
+  }
 }
 
 /** Returns the command whose Sent / Not sent question is unanswered. At most one exists. */
 export function findDraft(database: Database): Command | null {
   return database.select().from(commands).where(eq(commands.state, 'draft')).limit(1).get() ?? null;
+}
+
+/** Returns the command of the composer that opened last, in its current state. */
+export function findLastDraftedCommand(database: Database): Command | null {
+  return database.select().from(commands).orderBy(desc(commands.sequence)).limit(1).get() ?? null;
 }
 
 function listSentCommands(database: Database): Command[] {
@@ -82,12 +93,15 @@ export function cancelDraft({ database }: AppDependencies): void {
 }
 
 /** Confirms `command`, or fails it if the reply is a rejection. The caller owns the transaction. */
-export function settleCommand(database: Database, command: Command, reply: { isRejection: boolean; at: number }): void {
+export function settleCommand(database: Database, command: Command, reply: ParsedMessage & { at: number }): void {
   const sentAt = command.sentAt ?? command.createdAt;
   supersedeOlderCommands(database, command);
   if (reply.isRejection) {
     transitionCommand(database, command, { state: 'failed', failureReason: 'rejected', sentAt });
     return;
+  }
+  if (isSetupCommand(command)) {
+    recordAcknowledgement(database, command, reply);
   }
   transitionCommand(database, command, { state: 'confirmed', sentAt, confirmedAt: reply.at });
   database.update(panels).set({ isProfileNoticeDismissed: true }).where(eq(panels.id, command.panelId)).run();

@@ -1,0 +1,71 @@
+import type { Database } from '@/lib/database/database';
+import type { AlertNumberValues } from '@/lib/schemas/alert-number';
+import type { ContactIdValues } from '@/lib/schemas/contact-id';
+import type { RfidCardValues } from '@/lib/schemas/rfid-card';
+import type { ScheduleValues } from '@/lib/schemas/schedule';
+import type { ZoneValues } from '@/lib/schemas/zone';
+import { and, eq, notInArray } from 'drizzle-orm';
+import { alertNumbers, contactIdConfigs, rfidCards, schedules, zones } from '@/lib/database/schema';
+import { writeAlertNumber } from './alert-number.service';
+import { writeContactIdConfig } from './contact-id.service';
+import { writeRfidCard } from './rfid-card.service';
+import { writeSchedule } from './schedule.service';
+import { trackSetupChanges } from './sync-state.service';
+import { writeZone } from './zone.service';
+
+export type SetupValues = {
+  /** Only the zones that are set up. */
+  zones: ZoneValues[];
+  rfidCards: RfidCardValues[];
+  /** `isDeleted` marks a slot that still needs clearing. */
+  schedules: (ScheduleValues & { isDeleted?: boolean })[];
+  alertNumbers: (AlertNumberValues & { isDeleted?: boolean })[];
+  contactId: ContactIdValues | null;
+};
+
+const UNUSED_ZONE: Omit<ZoneValues, 'code'> = { name: '', attribute: 'normal', sensorType: 'other', bypass: false, delayAlarm: false, siren: true };
+
+function replaceZones(database: Database, panelId: string, newZones: ZoneValues[]): void {
+  database.update(zones).set(UNUSED_ZONE).where(eq(zones.panelId, panelId)).run();
+  newZones.forEach(zone => writeZone(database, panelId, zone));
+}
+
+function replaceRfidCards(database: Database, panelId: string, newCards: RfidCardValues[]): void {
+  database.delete(rfidCards).where(and(eq(rfidCards.panelId, panelId), notInArray(rfidCards.slot, newCards.map(card => card.slot)))).run();
+  newCards.forEach(card => writeRfidCard(database, panelId, card));
+}
+
+function replaceSchedules(database: Database, panelId: string, newSchedules: SetupValues['schedules']): void {
+  database.update(schedules).set({ isDeleted: true }).where(eq(schedules.panelId, panelId)).run();
+  for (const schedule of newSchedules) {
+    writeSchedule(database, panelId, schedule.enabled || schedule.isDeleted ? { ...schedule, mayBeOnPanel: true } : schedule);
+  }
+}
+
+function replaceAlertNumbers(database: Database, panelId: string, newNumbers: SetupValues['alertNumbers']): void {
+  database.update(alertNumbers).set({ isDeleted: true }).where(eq(alertNumbers.panelId, panelId)).run();
+  newNumbers.forEach(alertNumber => writeAlertNumber(database, panelId, { ...alertNumber, mayBeOnPanel: true }));
+}
+
+function replaceContactIdConfig(database: Database, panelId: string, newConfig: ContactIdValues | null): void {
+  if (newConfig) {
+    writeContactIdConfig(database, panelId, newConfig);
+  }
+  else {
+    database.delete(contactIdConfigs).where(eq(contactIdConfigs.panelId, panelId)).run();
+  }
+}
+
+/**
+ * Makes the validated `values` the whole setup of `panelId`. An unchanged record keeps its status. Another
+ * phone may have sent the schedules and numbers, so they count as possibly on the panel. The caller owns the transaction.
+ */
+export function replaceSetupRecords(database: Database, panelId: string, values: SetupValues): void {
+  trackSetupChanges(database, panelId, () => {
+    replaceZones(database, panelId, values.zones);
+    replaceRfidCards(database, panelId, values.rfidCards);
+    replaceSchedules(database, panelId, values.schedules);
+    replaceAlertNumbers(database, panelId, values.alertNumbers);
+    replaceContactIdConfig(database, panelId, values.contactId);
+  });
+}
