@@ -4,7 +4,6 @@ CREATE TABLE `cameras` (
 	`name` text NOT NULL,
 	`streamUrl` text NOT NULL,
 	`snapshotUrl` text,
-	`username` text,
 	`requiresLogin` integer DEFAULT false NOT NULL,
 	`lastSnapshotUri` text,
 	`lastSnapshotAt` integer,
