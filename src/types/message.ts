@@ -1,3 +1,4 @@
+import type { SetupAction } from './command';
 import type { EventType, FaultType } from './event';
 import type { KnownArmState, OutputStates } from './panel';
 import type { KnownDoorState } from './zone';
@@ -17,6 +18,8 @@ export type ParsedMessage = {
   doorState: KnownDoorState | null;
   /** The RFID card, timer or number slot that the text cites. */
   slot: number | null;
+  /** The kind of record that an acknowledgement or a rejection names. */
+  setupAction: SetupAction | null;
   recoveredFault: FaultType | null;
   isAcknowledgement: boolean;
   isRejection: boolean;

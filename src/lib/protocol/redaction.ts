@@ -17,8 +17,8 @@ export function redactPasswords(text: string, passwords: (string | null)[]): str
   return longestFirst.reduce((result, password) => result.replaceAll(password, PASSWORD_MASK), textWithoutUnknownPasswords);
 }
 
-/** While a password is missing, a run of digits counts as that password only in a template without `{pwd}`. */
+/** In a template without `{pwd}`, any run of digits counts as a password, because the app may not know that password. */
 export function hasLiteralPassword(template: string, passwords: (string | null)[]): boolean {
-  const candidates = usesPlaceholder(template, 'pwd') ? passwords.filter(password => password !== null) : passwords;
+  const candidates = usesPlaceholder(template, 'pwd') ? passwords.filter(password => password !== null) : [null];
   return redactPasswords(template, candidates) !== template;
 }

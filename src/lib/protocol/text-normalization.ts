@@ -7,7 +7,12 @@ export function cleanText(text: string): string {
     .trim();
 }
 
+/** Cleans `text` and removes its case and accents. Line breaks remain. */
+export function foldText(text: string): string {
+  return cleanText(text).toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+}
+
 /** The form in which texts are compared: cleaned, in lower case, without accents, with single spaces. */
 export function normalizeText(text: string): string {
-  return cleanText(text).toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replace(/\s+/g, ' ');
+  return foldText(text).replace(/\s+/g, ' ');
 }

@@ -8,6 +8,8 @@ import { PHRASE_MEANING_GROUPS } from '@/types/profile';
 import { ZONE_ATTRIBUTES, ZONE_CODES } from '@/types/zone';
 import { toMessage } from './message-key';
 
+export const MAX_PROFILE_NAME_LENGTH = 60;
+
 const templateSchema = z.string()
   .overwrite(cleanText)
   .max(500, toMessage('profiles.errors.templateTooLong'))
@@ -43,7 +45,7 @@ export const profileDetailsSchema = z.object({
   name: z.string()
     .overwrite(cleanText)
     .min(1, toMessage('profiles.errors.nameRequired'))
-    .max(60, toMessage('profiles.errors.nameTooLong')),
+    .max(MAX_PROFILE_NAME_LENGTH, toMessage('profiles.errors.nameTooLong')),
   templates: templatesSchema,
   attributeCodes: z.partialRecord(z.enum(ZONE_ATTRIBUTES), attributeCodeSchema).overwrite(omitEmptyCodes),
 });

@@ -1,14 +1,15 @@
 import type { Database } from '@/lib/database/database';
-import type { Command, Panel, PanelEvent } from '@/lib/database/schema';
+import type { Command, Panel, PanelEvent, Zone } from '@/lib/database/schema';
 import type { MessageSource } from '@/types/event';
 import type { ParsedMessage } from '@/types/message';
 import { isInConfirmationWindow } from '@/lib/protocol/confirmation-window';
-import { parseMessage } from '@/lib/protocol/parser/parse-message';
+import { isSetupReply, parseMessage } from '@/lib/protocol/parser/parse-message';
 import { findAnsweredCommand, getExpectedArmState, resolveAmbiguities } from '@/lib/protocol/reply-matching';
 import { findNewestCommand, findOutstandingCommand } from './command-query.service';
 import { listOpenCommands } from './command-state.service';
 import { getPanel } from './panel-query.service';
 import { getProfile } from './profile-query.service';
+import { listRfidCards } from './setup-query.service';
 import { listZones } from './zone-query.service';
 
 export type RedactedMessage = {
@@ -19,6 +20,7 @@ export type RedactedMessage = {
 };
 
 export type Interpretation = {
+  message: ParsedMessage;
   event: Omit<PanelEvent, 'id' | 'sequence'>;
   /** The command that the text confirms or, if `event.isRejection`, rejects. */
   answeredCommand: Command | null;
@@ -35,11 +37,15 @@ function isHomeExpected(database: Database, panel: Panel, at: number): boolean {
   return isInConfirmationWindow(command, at) || findOutstandingCommand(database, panel, 'arm') !== null;
 }
 
-function getSensorName(message: ParsedMessage, zoneName: string | undefined, text: string): string | null {
+function findSensorName(message: ParsedMessage, zones: Zone[], text: string): string | null {
   if (message.zoneCode !== null) {
-    return zoneName || null;
+    return zones.find(zone => zone.code === message.zoneCode)?.name || null;
   }
   return SENSOR_EVENT_TYPES.includes(message.type) ? text : null;
+}
+
+function findCardLabel(database: Database, panelId: string, rfidSlot: number): string | null {
+  return listRfidCards(database, panelId).find(card => card.slot === rfidSlot)?.label ?? null;
 }
 
 /** Works out the event that a text would create and the command that it would answer. Writes nothing. */
@@ -51,6 +57,8 @@ export function interpretMessage(database: Database, { panelId, redactedText, so
   const parsedMessage = parseMessage(redactedText, { profile: getProfile(database, panel.profileId), panelName: panel.name, zones });
   const message = resolveAmbiguities(parsedMessage, { isHomeExpected: isHomeExpected(database, panel, at), openCommands });
   const answeredCommand = findAnsweredCommand(message, openCommands);
+  const rfidSlot = isSetupReply(message) ? null : message.slot;
+  const cardLabel = rfidSlot !== null && message.zoneCode === null ? findCardLabel(database, panelId, rfidSlot) : null;
 
   const event = {
     panelId,
@@ -59,8 +67,8 @@ export function interpretMessage(database: Database, { panelId, redactedText, so
     rawText: redactedText,
     type: message.type,
     zoneCode: message.zoneCode,
-    sensorName: getSensorName(message, zones.find(zone => zone.code === message.zoneCode)?.name, redactedText),
-    rfidSlot: message.isAcknowledgement && message.armState === null ? null : message.slot,
+    sensorName: cardLabel ?? findSensorName(message, zones, redactedText),
+    rfidSlot,
     armState: message.armState,
     outputs: message.outputs,
     doorState: message.doorState,
@@ -68,5 +76,5 @@ export function interpretMessage(database: Database, { panelId, redactedText, so
     isRejection: message.isRejection,
     commandId: answeredCommand?.id ?? null,
   };
-  return { event, answeredCommand };
+  return { message, event, answeredCommand };
 }

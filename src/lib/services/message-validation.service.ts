@@ -9,12 +9,11 @@ import { renderControlText } from '@/lib/protocol/control-text';
 import { PASSWORD_MASK } from '@/lib/protocol/redaction';
 import { normalizeText } from '@/lib/protocol/text-normalization';
 import { CONTROL_ACTIONS } from '@/types/command';
+import { MAX_MESSAGE_LENGTH } from '@/types/message';
 import { assertTimeIsNotInFuture } from './event.service';
 import { getPanel } from './panel-query.service';
 import { redactText } from './password.service';
 import { getProfile } from './profile-query.service';
-
-export const MAX_MESSAGE_LENGTH = 2000;
 
 /** More than a sync of every setup record creates. */
 const RECENT_COMMAND_COUNT = 50;

@@ -49,11 +49,11 @@ export async function previewMessage(dependencies: AppDependencies, input: Incom
 /** Stores the event for `message`, and updates the command and states. The caller owns the transaction. */
 export function storeMessage(database: Database, message: RedactedMessage): Ingestion {
   expireCommands(database);
-  const { event: eventValues, answeredCommand } = interpretMessage(database, message);
+  const { message: parsedMessage, event: eventValues, answeredCommand } = interpretMessage(database, message);
   const previousStates = readStates(database, eventValues);
   const event = recordEvent(database, eventValues);
   if (answeredCommand) {
-    settleCommand(database, answeredCommand, event);
+    settleCommand(database, answeredCommand, { ...parsedMessage, at: event.at });
   }
   return { event, answeredCommand, previousStates };
 }

@@ -5,6 +5,7 @@ import { eq, sql } from 'drizzle-orm';
 import { t } from 'i18next';
 import { events, profiles } from '@/lib/database/schema';
 import { MissingPasswordError, UserFacingError } from '@/lib/errors';
+import { redactLinkTokens } from '@/lib/protocol/alert-link';
 import { hasLiteralPassword, PASSWORD_MASK, redactPasswords } from '@/lib/protocol/redaction';
 import { usesPlaceholder } from '@/lib/protocol/template';
 import { COMMAND_ACTIONS } from '@/lib/protocol/template-validation';
@@ -30,9 +31,9 @@ export function listPasswords({ database, secretStore }: AppDependencies): Promi
   return Promise.all(listPanels(database).map(panel => secretStore.getSecret(getPanelPasswordKey(panel.id))));
 }
 
-/** Cleans `text` and masks the password of every panel in it. */
+/** Cleans `text` and masks every alert link token and panel password in it. */
 export async function redactText(dependencies: AppDependencies, text: string): Promise<string> {
-  return redactPasswords(cleanText(text), await listPasswords(dependencies));
+  return redactPasswords(redactLinkTokens(cleanText(text)), await listPasswords(dependencies));
 }
 
 function redactPhrases(phrases: TaughtPhrase[], passwords: (string | null)[]): TaughtPhrase[] {

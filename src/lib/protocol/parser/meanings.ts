@@ -1,0 +1,37 @@
+import type { ParsedMessage } from '@/types/message';
+import type { PhraseMeaning } from '@/types/profile';
+
+/** The fields that each meaning sets, whether the parser read it or the owner taught it. */
+export const MEANING_FIELDS: Record<PhraseMeaning, Partial<ParsedMessage>> = {
+  away: { type: 'arm', armState: 'away' },
+  home: { type: 'homeArm', armState: 'home' },
+  armed: { type: 'arm', armState: 'away', isArmModeAmbiguous: true },
+  disarmed: { type: 'disarm', armState: 'disarmed' },
+  acknowledgement: { isAcknowledgement: true },
+  rejection: { isRejection: true },
+  other: {},
+  alarm: { type: 'alarm' },
+  doorOpen: { type: 'door', doorState: 'open' },
+  doorClosed: { type: 'door', doorState: 'closed' },
+  rfid: { type: 'rfid' },
+  relay1On: { outputs: { relay1: true } },
+  relay1Off: { outputs: { relay1: false } },
+  relay2On: { outputs: { relay2: true } },
+  relay2Off: { outputs: { relay2: false } },
+  rfidOn: { outputs: { rfidSwitch: true } },
+  rfidOff: { outputs: { rfidSwitch: false } },
+  powerFail: { type: 'powerFail' },
+  tamper: { type: 'tamper' },
+  lineCut: { type: 'lineCut' },
+  lowBattery: { type: 'lowBattery' },
+  lowVoltage: { type: 'lowVoltage' },
+  sensorLost: { type: 'sensorLost' },
+  sensorLowBattery: { type: 'sensorLowBattery' },
+  powerRestore: { type: 'powerRestore', recoveredFault: 'powerFail' },
+  tamperRestore: { recoveredFault: 'tamper' },
+  lineRestore: { recoveredFault: 'lineCut' },
+  batteryRestore: { recoveredFault: 'lowBattery' },
+  voltageRestore: { recoveredFault: 'lowVoltage' },
+  sensorRestore: { recoveredFault: 'sensorLost' },
+  sensorBatteryRestore: { recoveredFault: 'sensorLowBattery' },
+};
