@@ -13,9 +13,10 @@ export const TEST_PANEL_INPUT = { ...TEST_PANEL, userSlot: 1, profileId: 'defaul
 export async function createTestDependencies() {
   initializeI18n();
   const sqlJs = await initSqlJs();
-  const database = drizzle(new sqlJs.Database());
+  const connection = new sqlJs.Database();
+  const database = drizzle(connection);
   await prepareDatabase(database);
-  return { ...createFakeCapabilities(), database };
+  return { ...createFakeCapabilities(), database, connection };
 }
 
 export function addTestPanel(dependencies, overrides = {}) {
