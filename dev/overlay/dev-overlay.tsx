@@ -7,6 +7,7 @@ import { setOverlayOpen, useDevPhoneStore } from './dev-phone-store';
 import { DeviceSection } from './device-section';
 import { InboxSection } from './inbox-section';
 import { PanelSection } from './panel-section';
+import { TimeSection } from './time-section';
 
 const styles = StyleSheet.create({
   handle: { position: 'absolute', right: 0, top: '45%', width: 14, height: 56, borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
@@ -33,6 +34,7 @@ function SimulatorControls(): ReactNode {
       </View>
       <InboxSection />
       <PanelSection />
+      <TimeSection />
       <DeviceSection />
       <CameraSection />
     </>

@@ -11,6 +11,8 @@ export type ComposerRequest = {
 
 type DevPhoneState = {
   isOverlayOpen: boolean;
+  /** The app is mounted again when this changes. */
+  restartCount: number;
   composerRequest: ComposerRequest | null;
   /** The texts from the panel, newest first. */
   inbox: { id: number; text: string }[];
@@ -18,10 +20,14 @@ type DevPhoneState = {
 
 export const simulator = createPanelSimulator(TEST_PANEL.password);
 
-export const useDevPhoneStore = create<DevPhoneState>(() => ({ isOverlayOpen: false, composerRequest: null, inbox: [] }));
+export const useDevPhoneStore = create<DevPhoneState>(() => ({ isOverlayOpen: false, restartCount: 0, composerRequest: null, inbox: [] }));
 
 export function setOverlayOpen(isOverlayOpen: boolean): void {
   useDevPhoneStore.setState({ isOverlayOpen });
+}
+
+export function restartApp(): void {
+  useDevPhoneStore.setState(({ restartCount }) => ({ restartCount: restartCount + 1, isOverlayOpen: false }));
 }
 
 export function addToInbox(text: string): void {

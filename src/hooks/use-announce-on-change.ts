@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { runWhenUnlocked } from '@/stores/app-lock-store';
 
 /** Has a screen reader announce `message` each time that it changes. */
 export function useAnnounceOnChange(message: string): void {
@@ -8,7 +9,7 @@ export function useAnnounceOnChange(message: string): void {
   useEffect(() => {
     if (message !== previousMessageRef.current) {
       previousMessageRef.current = message;
-      AccessibilityInfo.announceForAccessibility(message);
+      runWhenUnlocked(() => AccessibilityInfo.announceForAccessibility(message));
     }
   }, [message]);
 }

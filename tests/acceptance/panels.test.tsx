@@ -52,7 +52,7 @@ describe('panel form', () => {
 
     await pressButton(/switch panel/);
     await pressButton('Add Panel');
-    await fillPanelForm({ name: 'Workshop' });
+    await fillPanelForm({ name: 'Workshop', simNumber: '+447700900456' });
     await pressButton('Save panel');
 
     expect(screen.getByRole('button', { name: 'Workshop, switch panel' })).toBeOnTheScreen();
@@ -95,7 +95,7 @@ describe('panel form', () => {
 describe('panel switcher', () => {
   it('keeps the chosen panel after a restart', async () => {
     const { dependencies } = await createPanelFixture();
-    await addTestPanel(dependencies, { name: 'Workshop' });
+    await addTestPanel(dependencies, { name: 'Workshop', simNumber: '+447700900456' });
     await launchApp(dependencies);
 
     await pressButton('Workshop, switch panel');
@@ -135,7 +135,7 @@ describe('check 11: deleting a panel', () => {
 
   it('shows Control for the remaining panel', async () => {
     const { dependencies } = await createPanelFixture();
-    await addTestPanel(dependencies, { name: 'Workshop' });
+    await addTestPanel(dependencies, { name: 'Workshop', simNumber: '+447700900456' });
     await launchApp(dependencies);
 
     await deleteActivePanel();

@@ -10,9 +10,10 @@ type SubmitButtonProps = {
   variant?: 'primary' | 'secondary';
   /** Passed to the form's `onSubmit`, for a form with several submit buttons. */
   meta?: unknown;
+  disabled?: boolean;
 };
 
-export function SubmitButton({ label, variant, meta }: SubmitButtonProps): ReactNode {
+export function SubmitButton({ label, variant, meta, disabled }: SubmitButtonProps): ReactNode {
   const { t } = useTranslation();
   const form = useFormContext();
   const isSubmitting = useStore(form.store, state => state.isSubmitting);
@@ -26,5 +27,5 @@ export function SubmitButton({ label, variant, meta }: SubmitButtonProps): React
     }
   }
 
-  return <Button label={label} variant={variant} disabled={isSubmitting} onPress={() => void submitForm()} />;
+  return <Button label={label} variant={variant} disabled={disabled || isSubmitting} onPress={() => void submitForm()} />;
 }

@@ -15,6 +15,8 @@ export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowPr
       {...content}
       trailing={(
         <Switch
+          accessible
+          aria-checked={value}
           aria-label={content.title}
           value={value}
           disabled={disabled}

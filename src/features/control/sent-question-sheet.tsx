@@ -1,34 +1,40 @@
 import type { ReactNode } from 'react';
+import type { Command } from '@/lib/database/schema';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '@/components/ui';
+import { View } from 'react-native';
+import { PasteButton } from '@/components/base/paste-button';
+import { Button, Sheet, Text } from '@/components/ui';
 import { useIsComposerOpen } from '@/hooks/use-composer-mutation';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { usePanels } from '@/hooks/use-panels';
+import { usePasteReply } from '@/hooks/use-paste-reply';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { cancelDraft, findDraft, markDraftSent } from '@/lib/services/command-state.service';
 
-/** Open while a stored draft is unanswered, so it also appears after the process died in the composer. */
-export function SentQuestionSheet(): ReactNode {
+function SentQuestion({ draft }: { draft: Command }): ReactNode {
   const { t } = useTranslation();
-  const draft = useDatabaseQuery(['draft'], findDraft);
-  const panels = usePanels();
-  const isComposerOpen = useIsComposerOpen();
+  const panel = usePanels().find(({ id }) => id === draft.panelId);
+  const pasteReply = usePasteReply(draft.panelId);
   const { mutate: answerSent } = useServiceMutation(markDraftSent);
+  const { mutate: answerSentWithReply } = useServiceMutation<void, string>(markDraftSent, { onSuccess: (_, reply) => pasteReply(reply) });
   const { mutate: answerNotSent } = useServiceMutation(cancelDraft);
-
-  if (!draft || isComposerOpen) {
-    return null;
-  }
-
-  const description = t('commands.question.description', {
-    action: t(`commands.actions.${draft.action}`),
-    name: panels.find(panel => panel.id === draft.panelId)?.name,
-  });
+  const description = t('commands.question.description', { action: t(`commands.actions.${draft.action}`), name: panel?.name });
 
   return (
-    <Sheet key={draft.id} title={t('commands.question.title')} description={description}>
-      <Button icon="check" label={t('commands.question.sent')} onPress={() => answerSent()} />
-      <Button variant="secondary" label={t('commands.question.notSent')} onPress={() => answerNotSent()} />
+    <Sheet title={t('commands.question.title')} description={description}>
+      <View className="flex-row gap-3">
+        <Button variant="secondary" className="flex-1" icon="close" label={t('commands.question.notSent')} onPress={() => answerNotSent()} />
+        <Button variant="secondary" className="flex-1" icon="check" label={t('commands.question.sent')} onPress={() => answerSent()} />
+      </View>
+      <Text variant="caption" color="muted" className="mt-2 px-1 text-center">{t('commands.question.replyHint')}</Text>
+      <PasteButton label={t('commands.question.sentWithReply')} onPaste={answerSentWithReply} />
     </Sheet>
   );
+}
+
+/** Open while a stored draft is unanswered, so it also appears after the process died in the composer. */
+export function SentQuestionSheet(): ReactNode {
+  const draft = useDatabaseQuery(['draft'], findDraft);
+  const isComposerOpen = useIsComposerOpen();
+  return draft && !isComposerOpen && <SentQuestion key={draft.id} draft={draft} />;
 }

@@ -4,6 +4,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StackHeader } from '@/components/layout/stack-header';
 import { TabHeader } from '@/components/layout/tab-header';
+import { Button } from '@/components/ui';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { DEFAULT_PROFILE } from '@/lib/protocol/built-in-profiles';
 import { newPanelSchema } from '@/lib/schemas/panel';
@@ -33,6 +34,8 @@ export function AddPanelScreen(): ReactNode {
       defaultValues={DEFAULT_VALUES}
       passwordHint={t('panels.passwordHint')}
       onSubmit={submitPanel}
-    />
+    >
+      <Button variant="secondary" icon="file-import-outline" label={t('panels.importSetup')} onPress={() => navigation.navigate('ImportSetup')} />
+    </PanelForm>
   );
 }

@@ -27,10 +27,16 @@ describe('createPanel', () => {
     expect(zones.filter(zone => zone.wired).map(zone => zone.code)).toEqual(['H1', 'H2']);
   });
 
+  it('rejects a SIM number that another panel has, however it is formatted', async () => {
+    await expect(addTestPanel(fixture.dependencies, { simNumber: '0044 (0)7700 900123' }))
+      .rejects
+      .toMatchObject({ messageKey: 'panels.errors.duplicateSimNumber' });
+  });
+
   it('leaves no panel and no secret when a write fails', async () => {
     failWrites(fixture.database, 'INSERT', 'zones');
 
-    await expect(addTestPanel(fixture.dependencies, { password: '5678' })).rejects.toThrow('disk full');
+    await expect(addTestPanel(fixture.dependencies, { simNumber: '+447700900456', password: '5678' })).rejects.toThrow('disk full');
 
     expect(listPanels(fixture.database)).toHaveLength(1);
     expect(readSecrets()).toEqual(['1234']);

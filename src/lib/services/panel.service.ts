@@ -6,15 +6,17 @@ import type { OneKeyMode } from '@/types/panel';
 import { eq } from 'drizzle-orm';
 import { createId } from '@/lib/database/create-id';
 import { cameras, panels, zones } from '@/lib/database/schema';
+import { UserFacingError } from '@/lib/errors';
 import { editedPanelSchema, newPanelSchema } from '@/lib/schemas/panel';
 import { WIRED_ZONE_CODES, ZONE_CODES } from '@/types/zone';
-import { authenticateIfAnyPanelIsControlOnly } from './access.service';
+import { authenticateIfAnyPanelIsControlOnly, authenticateIfAppLockOrControlOnly } from './access.service';
 import { supersedeOpenCommands } from './command-state.service';
-import { getPanel } from './panel-query.service';
+import { getPanel, listPanels } from './panel-query.service';
 import { redactPasswordFromHistory } from './password.service';
 import { updatePreferences } from './preference.service';
 import { resetReportedState } from './reported-state.service';
 import { commitWithSecrets, getCameraCredentialsKey, getPanelLinkTokenKey, getPanelPasswordKey } from './secret.service';
+import { markSetupUnsent } from './sync-state.service';
 
 /** Inserts a panel with its 32 zones. The caller owns the transaction. */
 export function insertPanel(database: Database, values: Omit<typeof panels.$inferInsert, 'createdAt'>): Panel {
@@ -22,6 +24,14 @@ export function insertPanel(database: Database, values: Omit<typeof panels.$infe
   const zoneRows = ZONE_CODES.map(code => ({ id: createId(), panelId: panel.id, code, wired: WIRED_ZONE_CODES.includes(code) }));
   database.insert(zones).values(zoneRows).run();
   return panel;
+}
+
+/** Two entries for one panel would each see only part of its texts, and so show an outdated state. */
+function assertSimNumberIsUnused(database: Database, simNumber: string): void {
+  const panel = listPanels(database).find(candidate => candidate.simNumber === simNumber);
+  if (panel) {
+    throw new UserFacingError('panels.errors.duplicateSimNumber', `simNumber is already used by panelId ${panel.id}`, { name: panel.name });
+  }
 }
 
 /** Creates a panel and makes it the active one. */
@@ -32,6 +42,7 @@ export async function createPanel(dependencies: AppDependencies, input: PanelInp
 
   const id = createId();
   return commitWithSecrets(secretStore, { [getPanelPasswordKey(id)]: password }, () => database.transaction((transaction) => {
+    assertSimNumberIsUnused(transaction, details.simNumber);
     const panel = insertPanel(transaction, { id, ...details });
     redactPasswordFromHistory(transaction, password);
     updatePreferences(transaction, { activePanelId: id });
@@ -43,14 +54,17 @@ export async function updatePanel(dependencies: AppDependencies, input: PanelInp
   const { database, secretStore } = dependencies;
   const { panelId } = input;
   const { password, ...details } = editedPanelSchema.parse(input);
-  await authenticateIfAnyPanelIsControlOnly(dependencies);
+  // With another profile, an arm button could send this panel's disarm text.
+  await authenticateIfAppLockOrControlOnly(dependencies);
 
   const secretChanges = password === '' ? {} : { [getPanelPasswordKey(panelId)]: password };
   await commitWithSecrets(secretStore, secretChanges, () => database.transaction((transaction) => {
     const panel = getPanel(transaction, panelId);
     if (details.simNumber !== panel.simNumber) {
+      assertSimNumberIsUnused(transaction, details.simNumber);
       resetReportedState(transaction, panelId);
       supersedeOpenCommands(transaction, panelId);
+      markSetupUnsent(transaction, panelId);
     }
     if (password !== '') {
       redactPasswordFromHistory(transaction, password);

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, OptionSheet } from '@/components/ui';
+import { Badge, Button, OptionSheet } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
+import { useOpenFaults } from '@/hooks/use-open-faults';
 import { usePanels } from '@/hooks/use-panels';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { setActivePanel } from '@/lib/services/panel.service';
+
+function FaultBadge({ panelId }: { panelId: string }): ReactNode {
+  const { t } = useTranslation();
+  const faultCount = useOpenFaults(panelId).length;
+  return faultCount > 0 && <Badge tone="danger" label={t('faults.count', { count: faultCount })} />;
+}
 
 export function PanelSwitcherSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +24,7 @@ export function PanelSwitcherSheet({ onClose }: { onClose: () => void }): ReactN
     title: panel.name,
     subtitle: panel.simNumber,
     icon: 'home-outline' as const,
+    trailing: <FaultBadge panelId={panel.id} />,
   }));
 
   function openScreen(routeName: 'AddPanel' | 'EditPanel'): void {

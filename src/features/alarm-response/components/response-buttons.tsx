@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionTile } from '@/components/base/action-tile';
+import { ARM_STATE_ICONS } from '@/components/base/arm-state-icons';
+import { useActivePanel } from '@/hooks/use-active-panel';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useSendCommand } from '@/hooks/use-send-command';
+import { useServiceMutation } from '@/hooks/use-service-mutation';
+import { callPanel, dialNumber } from '@/lib/services/call.service';
+import { listCameras } from '@/lib/services/camera-query.service';
+
+function CameraTile(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const panel = useActivePanel();
+  const [firstCamera, secondCamera] = useDatabaseQuery(['cameras', panel.id], database => listCameras(database, panel.id));
+
+  function openCamera(): void {
+    if (firstCamera && !secondCamera) {
+      navigation.navigate('CameraView', { cameraId: firstCamera.id });
+    }
+    else {
+      navigation.navigate('Tabs', { screen: 'Camera' }, { pop: true });
+    }
+  }
+
+  return <ActionTile size="large" icon="cctv" label={t('common.tabs.Camera')} onPress={openCamera} />;
+}
+
+function KeyholderTile(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { keyholderName, keyholderNumber } = useActivePanel();
+  const { mutate: dial } = useServiceMutation(dialNumber);
+
+  if (keyholderNumber === '') {
+    const label = t('alarmResponse.addKeyholder');
+    return <ActionTile size="large" icon="account-plus-outline" label={label} onPress={() => navigation.navigate('EmergencyDetails')} />;
+  }
+  const label = t('alarmResponse.callKeyholder', { name: keyholderName || keyholderNumber });
+  return <ActionTile size="large" icon="account-key" label={label} onPress={() => dial(keyholderNumber)} />;
+}
+
+export function ResponseButtons(): ReactNode {
+  const { t } = useTranslation();
+  const panel = useActivePanel();
+  const { canSend, sendCommand } = useSendCommand();
+  const call = useServiceMutation(callPanel);
+
+  return (
+    <>
+      <View className="min-h-32 flex-row gap-3">
+        <ActionTile
+          isHighlighted
+          size="large"
+          icon="phone-in-talk"
+          label={t('alarmResponse.listenIn')}
+          disabled={call.isPending}
+          onPress={() => call.mutate(panel.id)}
+        />
+        <CameraTile />
+      </View>
+      <View className="min-h-32 flex-row gap-3">
+        <ActionTile
+          size="large"
+          icon={ARM_STATE_ICONS.disarmed}
+          label={t('commands.actions.disarm')}
+          disabled={!canSend('disarm')}
+          onPress={() => void sendCommand('disarm')}
+        />
+        <KeyholderTile />
+      </View>
+    </>
+  );
+}

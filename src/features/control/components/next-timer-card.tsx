@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { Badge, NoticeCard } from '@/components/ui';
+import { useActivePanel } from '@/hooks/use-active-panel';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import { getNextTimerAction } from '@/lib/services/setup-query.service';
+
+export function NextTimerCard(): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useTimeFormat();
+  const panel = useActivePanel();
+  const timerAction = useDatabaseQuery(['next-timer-action', panel.id], database => getNextTimerAction(database, panel.id));
+
+  if (!timerAction) {
+    return null;
+  }
+  const { armState, at, syncStatus } = timerAction;
+
+  return (
+    <NoticeCard
+      icon="calendar-clock"
+      tone="info"
+      title={t(`control.nextTimer.${armState}`)}
+      subtitle={`${dayjs(at).format('dddd')}, ${formatTime(at)}`}
+      trailing={syncStatus !== 'confirmed' && !panel.controlOnly && <Badge label={t(`sync.statuses.${syncStatus}`)} />}
+    />
+  );
+}
