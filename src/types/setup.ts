@@ -27,6 +27,7 @@ export type ScheduleMode = typeof SCHEDULE_MODES[number];
 export const DAYS_OF_WEEK = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const;
 export type DayOfWeek = typeof DAYS_OF_WEEK[number];
 
+export const DAY_PRESETS = ['weekdays', 'weekend', 'everyDay'] as const;
 export const DAY_MASKS = { weekdays: 0b0011111, weekend: 0b1100000, everyDay: 0b1111111 };
 
 export const ALERT_NUMBER_KINDS = ['sms', 'call', 'speed'] as const;

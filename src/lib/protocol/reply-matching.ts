@@ -8,6 +8,8 @@ import { OUTPUT_ACTIONS } from './control-actions';
 
 type CommandRequest = Pick<Command, 'action' | 'oneKeyMode' | 'subjects' | 'target'>;
 
+const SETUP_ACTION_SET = new Set<CommandAction>(SETUP_ACTIONS);
+
 const EXPECTED_ARM_STATES: Partial<Record<CommandAction | OneKeyMode, KnownArmState>> = {
   away: 'away',
   home: 'home',
@@ -21,7 +23,7 @@ export function getExpectedArmState(command: CommandRequest): KnownArmState | un
 }
 
 export function isSetupCommand(command: CommandRequest): boolean {
-  return SETUP_ACTIONS.some(action => action === command.action);
+  return SETUP_ACTION_SET.has(command.action);
 }
 
 /** Returns the zone code or slot number in `message`, preferring the kind that `command` writes. */

@@ -17,6 +17,11 @@ export function getInstantOnDay(day: Dayjs, time: string): number {
   return day.hour(Number(time.slice(0, 2))).minute(Number(time.slice(3))).startOf('minute').valueOf();
 }
 
+/** Returns `time` ("HH:MM") as an instant to pick or format. No daylight-saving change skips a time on 15 January. */
+export function getReferenceInstant(time: string): number {
+  return getInstantOnDay(dayjs().startOf('year').date(15), time);
+}
+
 function listBoundariesOfArmDay(schedule: ScheduleTimes, day: Dayjs): ScheduleBoundary[] {
   const mondayBasedDayIndex = (day.day() + 6) % 7;
   if ((schedule.days & (1 << mondayBasedDayIndex)) === 0) {

@@ -60,3 +60,14 @@ export function buildSetupMessages(records: SetupRecord[], context: RenderContex
     });
   });
 }
+
+/** Lists a record once, also if it has several parts. */
+export function listRecordsOfMessages(messages: SetupMessage[]): SetupRecord[] {
+  return messages.filter(message => message.partIndex === message.partCount - 1).flatMap(message => message.records);
+}
+
+/** True if a record, or a list that shares an SMS, exceeded the length of one message. */
+export function hasSplitCommand(messages: SetupMessage[]): boolean {
+  const listActions = messages.filter(message => message.records.every(isSlotRecord)).map(message => message.action);
+  return new Set(listActions).size < listActions.length || messages.some(message => message.partCount > 1);
+}

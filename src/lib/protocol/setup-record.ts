@@ -3,7 +3,7 @@ import type { AlertNumber, ContactIdConfig, RfidCard, Schedule, Zone } from '@/l
 /** A record whose slot on the panel needs a command to clear it. */
 export type SlotRecord = (Schedule & { action: 'schedSet' }) | (AlertNumber & { action: 'numbersSet' });
 
-export type SlotState = Pick<SlotRecord, 'position' | 'isDeleted' | 'mayBeOnPanel'>;
+type SlotState = Pick<SlotRecord, 'position' | 'isDeleted' | 'mayBeOnPanel'>;
 
 /** A row of any of the five setup tables, with the action that sends it. */
 export type SetupRecord
@@ -22,7 +22,7 @@ export function isInactiveSlot(record: SetupRecord): boolean {
 }
 
 export function needsClearing(record: SetupRecord): boolean {
-  return isSlotRecord(record) && isInactiveSlot(record) && record.mayBeOnPanel && record.syncStatus !== 'confirmed';
+  return isSlotRecord(record) && isInactiveSlot(record) && record.mayBeOnPanel;
 }
 
 export function needsSending(record: SetupRecord): boolean {

@@ -1,3 +1,4 @@
+import type { AlertNumberKind } from '@/types/setup';
 import * as z from 'zod';
 import { ALERT_NUMBER_KINDS, ALERT_NUMBER_POSITIONS } from '@/types/setup';
 import { toMessage } from './message-key';
@@ -20,4 +21,20 @@ type ListedNumber = Pick<AlertNumberValues, 'kind' | 'number'>;
 export function findDuplicateNumber<T extends ListedNumber>(entry: ListedNumber, otherEntries: T[]): T | null {
   const number = normalizePhoneNumber(entry.number);
   return otherEntries.find(other => other.kind === entry.kind && normalizePhoneNumber(other.number) === number) ?? null;
+}
+
+export function isListFull(kind: AlertNumberKind, entries: ListedNumber[]): boolean {
+  return entries.filter(entry => entry.kind === kind).length >= ALERT_NUMBER_POSITIONS[kind].length;
+}
+
+const formFieldsSchema = z.object({ number: phoneNumberSchema, kinds: z.array(z.enum(ALERT_NUMBER_KINDS)) });
+
+/** Validates one number for the lists in `kinds`, none of which may have it among `otherEntries`. */
+export function createAlertNumberFormSchema(otherEntries: ListedNumber[]): typeof formFieldsSchema {
+  return formFieldsSchema.superRefine(({ number, kinds }, context) => {
+    const duplicateKind = kinds.find(kind => findDuplicateNumber({ kind, number }, otherEntries));
+    if (duplicateKind) {
+      context.addIssue({ code: 'custom', path: ['number'], message: toMessage(`alertNumbers.errors.duplicate.${duplicateKind}`) });
+    }
+  });
 }

@@ -18,3 +18,4 @@ export const contactIdFormSchema = contactIdSchema.extend({
 });
 
 export type ContactIdValues = z.output<typeof contactIdSchema>;
+export type ContactIdFormValues = z.input<typeof contactIdFormSchema>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { containsSeparator } from '@/lib/protocol/setup-text';
 import { cleanText } from '@/lib/protocol/text-normalization';
 import { toMessage } from './message-key';
 
@@ -10,3 +11,8 @@ export const setupNameSchema = z.string()
   .min(1, toMessage('sync.errors.nameLength'))
   .regex(/^[^#*\p{Cc}\p{Co}\p{Cs}\p{Zl}\p{Zp}]*$/u, toMessage('sync.errors.nameCharacters'))
   .refine(name => [...name].length <= MAX_CHARACTER_COUNT, toMessage('sync.errors.nameLength'));
+
+/** Also rejects the separators of a profile's own `template`. */
+export function createSendableNameSchema(template: string): typeof setupNameSchema {
+  return setupNameSchema.refine(name => !containsSeparator(name, template), toMessage('sync.errors.separatorInName'));
+}

@@ -3,7 +3,6 @@ import type { AlertNumber } from '@/lib/database/schema';
 import type { AppDependencies } from '@/lib/dependencies';
 import type { AlertNumberValues } from '@/lib/schemas/alert-number';
 import type { AlertNumberKind } from '@/types/setup';
-import type { SlotState } from '@/lib/protocol/setup-record';
 import { eq } from 'drizzle-orm';
 import { createId } from '@/lib/database/create-id';
 import { alertNumbers } from '@/lib/database/schema';
@@ -15,7 +14,7 @@ import { listAlertNumbers, listAlertNumbersWithDeleted } from './setup-query.ser
 import { editSetup } from './sync-state.service';
 
 /** Call it inside `editSetup` or `trackSetupChanges`. */
-export function writeAlertNumber(database: Database, panelId: string, values: AlertNumberValues & Partial<SlotState>): void {
+export function writeAlertNumber(database: Database, panelId: string, values: AlertNumberValues & { isDeleted?: boolean }): void {
   database
     .insert(alertNumbers)
     .values({ ...values, id: createId(), panelId })

@@ -2,7 +2,6 @@ import type { Database } from '@/lib/database/database';
 import type { Schedule } from '@/lib/database/schema';
 import type { AppDependencies } from '@/lib/dependencies';
 import type { ScheduleFields, ScheduleValues } from '@/lib/schemas/schedule';
-import type { SlotState } from '@/lib/protocol/setup-record';
 import { eq } from 'drizzle-orm';
 import { createId } from '@/lib/database/create-id';
 import { schedules } from '@/lib/database/schema';
@@ -22,7 +21,7 @@ type ScheduleInput = ScheduleFields & {
 };
 
 /** Call it inside `editSetup` or `trackSetupChanges`. */
-export function writeSchedule(database: Database, panelId: string, values: ScheduleValues & Partial<SlotState>): void {
+export function writeSchedule(database: Database, panelId: string, values: ScheduleValues & { isDeleted?: boolean }): void {
   database
     .insert(schedules)
     .values({ ...values, id: createId(), panelId })

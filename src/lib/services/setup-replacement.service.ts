@@ -10,7 +10,8 @@ import { writeAlertNumber } from './alert-number.service';
 import { writeContactIdConfig } from './contact-id.service';
 import { writeRfidCard } from './rfid-card.service';
 import { writeSchedule } from './schedule.service';
-import { trackSetupChanges } from './sync-state.service';
+import { listSlotRecords } from './setup-query.service';
+import { trackSetupChanges, updateSyncState } from './sync-state.service';
 import { writeZone } from './zone.service';
 
 export type SetupValues = {
@@ -37,14 +38,12 @@ function replaceRfidCards(database: Database, panelId: string, newCards: RfidCar
 
 function replaceSchedules(database: Database, panelId: string, newSchedules: SetupValues['schedules']): void {
   database.update(schedules).set({ isDeleted: true }).where(eq(schedules.panelId, panelId)).run();
-  for (const schedule of newSchedules) {
-    writeSchedule(database, panelId, schedule.enabled || schedule.isDeleted ? { ...schedule, mayBeOnPanel: true } : schedule);
-  }
+  newSchedules.forEach(schedule => writeSchedule(database, panelId, schedule));
 }
 
 function replaceAlertNumbers(database: Database, panelId: string, newNumbers: SetupValues['alertNumbers']): void {
   database.update(alertNumbers).set({ isDeleted: true }).where(eq(alertNumbers.panelId, panelId)).run();
-  newNumbers.forEach(alertNumber => writeAlertNumber(database, panelId, { ...alertNumber, mayBeOnPanel: true }));
+  newNumbers.forEach(alertNumber => writeAlertNumber(database, panelId, alertNumber));
 }
 
 function replaceContactIdConfig(database: Database, panelId: string, newConfig: ContactIdValues | null): void {
@@ -56,10 +55,17 @@ function replaceContactIdConfig(database: Database, panelId: string, newConfig: 
   }
 }
 
-/**
- * Makes the validated `values` the whole setup of `panelId`. An unchanged record keeps its status. Another
- * phone may have sent the schedules and numbers, so they count as possibly on the panel. The caller owns the transaction.
- */
+/** Another phone may have sent the schedules and numbers in `values`, so deleting one here must clear its slot. */
+function markSlotsAsPossiblySent(database: Database, panelId: string, values: SetupValues): void {
+  for (const slot of listSlotRecords(database, panelId).filter(({ syncStatus }) => syncStatus !== 'confirmed')) {
+    const newEntries = slot.action === 'schedSet' ? values.schedules : values.alertNumbers.filter(({ kind }) => kind === slot.kind);
+    if (newEntries.some(({ position }) => position === slot.position)) {
+      updateSyncState(database, slot, { mayBeOnPanel: true });
+    }
+  }
+}
+
+/** Makes the validated `values` the whole setup of `panelId`. An unchanged record keeps its status. The caller owns the transaction. */
 export function replaceSetupRecords(database: Database, panelId: string, values: SetupValues): void {
   trackSetupChanges(database, panelId, () => {
     replaceZones(database, panelId, values.zones);
@@ -68,4 +74,5 @@ export function replaceSetupRecords(database: Database, panelId: string, values:
     replaceAlertNumbers(database, panelId, values.alertNumbers);
     replaceContactIdConfig(database, panelId, values.contactId);
   });
+  markSlotsAsPossiblySent(database, panelId, values);
 }

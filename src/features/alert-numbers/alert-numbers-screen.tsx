@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import type { EditedNumber } from './components/alert-number-sheet';
+import type { IconName, Tone } from '@/components/ui';
+import type { AlertNumber } from '@/lib/database/schema';
+import type { SyncScope } from '@/lib/services/sync.service';
+import type { AlertNumberKind } from '@/types/setup';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SyncBadge } from '@/components/base/setup/sync-badge';
+import { SyncButton } from '@/components/base/setup/sync-button';
+import { SyncNotices } from '@/components/base/setup/sync-notices';
+import { ScrollScreen } from '@/components/layout/screen';
+import { StackHeader } from '@/components/layout/stack-header';
+import { ListGroup, ListRow, Section } from '@/components/ui';
+import { useActivePanel } from '@/hooks/use-active-panel';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { isListFull } from '@/lib/schemas/alert-number';
+import { listAlertNumbers } from '@/lib/services/setup-query.service';
+import { ALERT_NUMBER_KINDS } from '@/types/setup';
+import { AlertNumberSheet } from './components/alert-number-sheet';
+
+const KIND_ICONS: Record<AlertNumberKind, { icon: IconName; tone: Tone }> = {
+  sms: { icon: 'message-text', tone: 'positive' },
+  call: { icon: 'phone', tone: 'info' },
+  speed: { icon: 'phone-outgoing', tone: 'violet' },
+};
+
+type NumberListProps = {
+  kind: AlertNumberKind;
+  alertNumbers: AlertNumber[];
+  onEdit: (editedNumber: EditedNumber) => void;
+};
+
+function NumberList({ kind, alertNumbers, onEdit }: NumberListProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t(`alertNumbers.lists.${kind}`)} footnote={t(`alertNumbers.footnotes.${kind}`)}>
+      <ListGroup>
+        {alertNumbers.map(alertNumber => (
+          <ListRow
+            key={alertNumber.id}
+            {...KIND_ICONS[kind]}
+            title={alertNumber.number}
+            subtitle={t(`alertNumbers.slots.${kind}`, { position: alertNumber.position })}
+            trailing={<SyncBadge syncStatus={alertNumber.syncStatus} />}
+            onPress={() => onEdit({ kind, alertNumber })}
+          />
+        ))}
+        {!isListFull(kind, alertNumbers) && <ListRow icon="plus" title={t(`alertNumbers.add.${kind}`)} onPress={() => onEdit({ kind, alertNumber: null })} />}
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function AlertNumbersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const panel = useActivePanel();
+  const alertNumbers = useDatabaseQuery(['alert-numbers', panel.id], database => listAlertNumbers(database, panel.id));
+  const [editedNumber, setEditedNumber] = useState<EditedNumber | null>(null);
+  const scope: SyncScope = { panelId: panel.id, actions: ['numbersSet'] };
+
+  return (
+    <ScrollScreen header={<StackHeader title={t('alertNumbers.title')} subtitle={panel.name} />} footer={<SyncButton scope={scope} />}>
+      <SyncNotices scope={scope} />
+      {ALERT_NUMBER_KINDS.map(kind => (
+        <NumberList key={kind} kind={kind} alertNumbers={alertNumbers.filter(alertNumber => alertNumber.kind === kind)} onEdit={setEditedNumber} />
+      ))}
+      {editedNumber && (
+        <AlertNumberSheet
+          {...editedNumber}
+          otherNumbers={alertNumbers.filter(({ id }) => id !== editedNumber.alertNumber?.id)}
+          onClose={() => setEditedNumber(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

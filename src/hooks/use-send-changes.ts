@@ -1,0 +1,85 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Database } from '@/lib/database/database';
+import type { SetupMessage } from '@/lib/protocol/setup-messages';
+import type { SyncScope } from '@/lib/services/sync.service';
+import { useQueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { hasSplitCommand } from '@/lib/protocol/setup-messages';
+import { findDraft, findLastDraftedCommand } from '@/lib/services/command-state.service';
+import { planSync, requeueRecords, sendSetupMessage } from '@/lib/services/sync.service';
+import { requestConfirmation } from '@/stores/confirmation-store';
+import { useMessageReviewStore } from '@/stores/message-review-store';
+import { useComposerMutation } from './use-composer-mutation';
+import { useDependencies } from './use-dependencies';
+import { useServiceMutation } from './use-service-mutation';
+
+type ChangeSender = {
+  /** Opens the composer for each unsent message in `scope`, one after the other. */
+  sendChanges: (scope: SyncScope) => void;
+  /** Also sends the records in `scope` that were sent before. */
+  resendRecords: (scope: SyncScope) => void;
+};
+
+function confirmMessageCount(messages: SetupMessage[]): Promise<boolean> {
+  const paragraphs = [
+    hasSplitCommand(messages) && t('sync.confirmation.splitWarning'),
+    messages.some(message => message.partCount > 1) && t('sync.confirmation.oversizedWarning'),
+    t('sync.confirmation.description'),
+  ];
+  return requestConfirmation({
+    title: t('sync.confirmation.title', { messageCount: messages.length }),
+    description: paragraphs.filter(Boolean).join('\n\n'),
+    confirmLabel: t('sync.confirmation.start'),
+  });
+}
+
+/** Resolves once the Sent / Not sent question is answered, and a reply pasted with the answer is processed. */
+function waitForAnswer(queryClient: QueryClient, database: Database): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = queryClient.getMutationCache().subscribe(resolveIfAnswered);
+    resolveIfAnswered();
+
+    function resolveIfAnswered(): void {
+      if (queryClient.isMutating() === 0 && findDraft(database) === null) {
+        unsubscribe();
+        resolve();
+      }
+    }
+  });
+}
+
+/** False after "Not sent", and while a pasted reply needs review: it may be a refusal. */
+function canContinueSync(database: Database): boolean {
+  const state = findLastDraftedCommand(database)?.state;
+  return (state === 'sent' || state === 'confirmed') && useMessageReviewStore.getState().queue.length === 0;
+}
+
+export function useSendChanges(): ChangeSender {
+  const { database } = useDependencies();
+  const queryClient = useQueryClient();
+  const { mutateAsync: readPlan } = useServiceMutation(planSync);
+  const { mutateAsync: sendMessage } = useComposerMutation(sendSetupMessage);
+
+  async function runSync(scope: SyncScope): Promise<void> {
+    const { messages } = await readPlan(scope);
+    if (messages.length > 1 && !await confirmMessageCount(messages)) {
+      return;
+    }
+    for (const plannedMessage of messages) {
+      await sendMessage({ panelId: scope.panelId, plannedMessage });
+      await waitForAnswer(queryClient, database);
+      if (!canContinueSync(database)) {
+        return;
+      }
+    }
+  }
+
+  function sendChanges(scope: SyncScope): void {
+    // A failed mutation ends the sync, and the query client has already shown its error.
+    runSync(scope).catch(() => {});
+  }
+
+  const { mutate: resendRecords } = useServiceMutation(requeueRecords, { onSuccess: (_, scope) => sendChanges(scope) });
+
+  return { sendChanges, resendRecords };
+}
