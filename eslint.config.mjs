@@ -64,6 +64,11 @@ export default antfu(
     },
   },
   {
+    // French punctuation takes no-break spaces.
+    files: ['src/translations/fr/**'],
+    rules: { 'no-irregular-whitespace': 'off' },
+  },
+  {
     // Declaration merging needs interfaces.
     files: ['**/*.d.ts'],
     rules: { 'ts/consistent-type-definitions': 'off' },

@@ -36,6 +36,7 @@
       --color-positive-soft: #ECFCCB;
       --color-warning: #92400E;
       --color-warning-soft: #FEF3C7;
+      --color-warning-border: #F5C451;
       --color-danger: #B91C1C;
       --color-danger-soft: #FEE2E2;
       --color-info: #075985;
@@ -68,6 +69,7 @@
       --color-positive-soft: #2F3A20;
       --color-warning: #FBBF24;
       --color-warning-soft: #3B321E;
+      --color-warning-border: #755D20;
       --color-danger: #FB8A8A;
       --color-danger-soft: #3E2629;
       --color-info: #38BDF8;

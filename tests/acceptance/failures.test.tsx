@@ -57,17 +57,17 @@ async function openFault() {
 }
 
 describe.each([
-  ['Save panel', 'secure storage rejects', fillNewPanel, rejectAdapter('secretStore', 'setSecret')],
-  ['Save panel', 'the last write fails', fillNewPanel, failTable('UPDATE', 'preferences')],
-  ['Delete', 'secure storage rejects', confirmDeletion, rejectAdapter('secretStore', 'deleteSecret')],
-  ['Away Arm', 'secure storage rejects', openControl, rejectAdapter('secretStore', 'getSecret')],
-  ['Away Arm', 'the draft cannot be written', openControl, failTable('INSERT', 'commands')],
-  ['Sent', 'the command cannot be written', openSentQuestion, failTable('UPDATE', 'commands')],
-  ['Paste reply', 'the clipboard cannot be read', copyReply, rejectAdapter('clipboard', 'readText')],
-  ['Paste reply', 'the clipboard cannot be cleared', copyReply, rejectAdapter('clipboard', 'writeText')],
-  ['Paste reply', 'the last write fails', copyReply, failTable('UPDATE', 'commands')],
-  ['Mark as fixed', 'the event cannot be written', openFault, failTable('INSERT', 'events')],
-])('"%s" when %s', (buttonName, _, openScreen, injectFailure) => {
+  { buttonName: 'Save panel', cause: 'secure storage rejects', openScreen: fillNewPanel, injectFailure: rejectAdapter('secretStore', 'setSecret') },
+  { buttonName: 'Save panel', cause: 'the last write fails', openScreen: fillNewPanel, injectFailure: failTable('UPDATE', 'preferences') },
+  { buttonName: 'Delete', cause: 'secure storage rejects', openScreen: confirmDeletion, injectFailure: rejectAdapter('secretStore', 'deleteSecret') },
+  { buttonName: 'Away Arm', cause: 'secure storage rejects', openScreen: openControl, injectFailure: rejectAdapter('secretStore', 'getSecret') },
+  { buttonName: 'Away Arm', cause: 'the draft cannot be written', openScreen: openControl, injectFailure: failTable('INSERT', 'commands') },
+  { buttonName: 'Sent', cause: 'the command cannot be written', openScreen: openSentQuestion, injectFailure: failTable('UPDATE', 'commands') },
+  { buttonName: 'Paste reply', cause: 'the clipboard cannot be read', openScreen: copyReply, injectFailure: rejectAdapter('clipboard', 'readText') },
+  { buttonName: 'Paste reply', cause: 'the clipboard cannot be cleared', openScreen: copyReply, injectFailure: rejectAdapter('clipboard', 'writeText') },
+  { buttonName: 'Paste reply', cause: 'the last write fails', openScreen: copyReply, injectFailure: failTable('UPDATE', 'commands') },
+  { buttonName: 'Mark as fixed', cause: 'the event cannot be written', openScreen: openFault, injectFailure: failTable('INSERT', 'events') },
+])('$buttonName when $cause', ({ buttonName, openScreen, injectFailure }) => {
   let initialData;
 
   function readStoredData() {

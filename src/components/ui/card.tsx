@@ -9,7 +9,7 @@ const cardStyles = tv({
   variants: {
     variant: {
       default: 'border-card-border bg-surface',
-      warning: 'border-warning/40 bg-surface',
+      warning: 'border-warning-border bg-surface',
       danger: 'border-danger/40 bg-surface',
       accent: 'border-accent bg-accent',
     },

@@ -15,14 +15,14 @@ function readFaults() {
 }
 
 describe.each([
-  ['powerFail', null, 'AC power fail', 'AC power recover'],
-  ['lowBattery', null, 'Panel low battery', 'Panel battery restored'],
-  ['lowVoltage', null, 'Low voltage', 'Voltage restored'],
-  ['lineCut', null, 'Phone line cut', 'Phone line restored'],
-  ['tamper', null, 'Tamper alarm', 'Tamper restored'],
-  ['sensorLost', 'W5', 'W5 sensor lost', 'W5 sensor restored'],
-  ['sensorLowBattery', 'W4', 'W4 sensor low battery', 'W4 sensor battery restored'],
-])('%s', (type, zoneCode, faultText, recoveryText) => {
+  { type: 'powerFail', zoneCode: null, faultText: 'AC power fail', recoveryText: 'AC power recover' },
+  { type: 'lowBattery', zoneCode: null, faultText: 'Panel low battery', recoveryText: 'Panel battery restored' },
+  { type: 'lowVoltage', zoneCode: null, faultText: 'Low voltage', recoveryText: 'Voltage restored' },
+  { type: 'lineCut', zoneCode: null, faultText: 'Phone line cut', recoveryText: 'Phone line restored' },
+  { type: 'tamper', zoneCode: null, faultText: 'Tamper alarm', recoveryText: 'Tamper restored' },
+  { type: 'sensorLost', zoneCode: 'W5', faultText: 'W5 sensor lost', recoveryText: 'W5 sensor restored' },
+  { type: 'sensorLowBattery', zoneCode: 'W4', faultText: 'W4 sensor low battery', recoveryText: 'W4 sensor battery restored' },
+])('$type', ({ type, zoneCode, faultText, recoveryText }) => {
   it('opens with its report', async () => {
     await fixture.pasteText(faultText);
 
