@@ -15,7 +15,7 @@ const MAX_PORT = 65_535;
 /** "nvr:80/a@b" could be a host and a path or a login, so a password cannot start like a port. */
 const USERINFO = /([^:/?]*)(?::(?!\d+[/?])(.*?))?@/;
 /** A name without a dot is the host only if no `@` follows it. */
-const HOST = /([\w-]+(?:\.[\w-]+)+|\[[\da-f:]+\]|[\w-]+(?!.*@))/;
+const HOST = /([\w-]+(?:\.[\w-]+)+|\[[\da-f:]+\]|(?![^@]*@)[\w-]+)/;
 const URL_PATTERN = new RegExp(`^(rtsp|https?)://(?:${USERINFO.source})??${HOST.source}(?::(\\d+))?([/?].*)?$`, 'i');
 
 /** Returns `text` unchanged if it is not valid percent-encoding, as in the password "100%". */
@@ -60,4 +60,8 @@ export function parseValidCameraUrl(text: string): CameraUrl {
 export function formatCameraUrl({ scheme, username, password, host, port, path }: CameraUrl): string {
   const userinfo = username === '' && password === '' ? '' : `${encodeURIComponent(username)}:${encodeURIComponent(password)}@`;
   return `${scheme}://${userinfo}${host}${port === '' ? '' : `:${port}`}${path}`;
+}
+
+export function getUrlHost(validUrl: string): string {
+  return parseValidCameraUrl(validUrl).host;
 }

@@ -1,4 +1,5 @@
 import type { CameraUrl } from './camera-url';
+import { encodeHex, encodeUtf8 } from './byte-encoding';
 import { decodeUrlComponent, formatCameraUrl, parseValidCameraUrl } from './camera-url';
 
 /** An empty string stands for a value that the camera does not use. */
@@ -10,15 +11,23 @@ export type CameraCredentials = {
 
 type CredentialName = keyof CameraCredentials;
 
-export type CredentialExtraction = {
-  /** The URLs without userinfo, and with `{username}`, `{password}` and `{token}` for the other credentials. */
-  urlTemplates: string[];
+export type CameraUrls = { streamUrl: string; snapshotUrl: string | null };
+
+type CredentialExtraction = {
   credentials: CameraCredentials;
   /** True if one credential had two different values. */
   hasConflict: boolean;
 };
 
+export type SeparatedCamera = CredentialExtraction & {
+  /** Safe to store and export. The URLs have no userinfo, and placeholders for the other credentials. */
+  details: CameraUrls & { requiresLogin: boolean };
+};
+
 export const NO_CREDENTIALS: CameraCredentials = { username: '', password: '', token: '' };
+
+/** The password is first, because it can contain text that looks like another parameter. */
+const CREDENTIAL_NAMES = ['password', 'username', 'token'] as const;
 
 /** XMEye cameras also separate parameters with `_`. A name such as `profile_token` is no credential. */
 const PARAMETER_NAME_PATTERNS: Record<CredentialName, RegExp> = {
@@ -33,7 +42,7 @@ const PLACEHOLDER_PATTERN = /\{(username|password|token)\}/g;
 /** Matches `text` with any of its characters percent-encoded. */
 function createOccurrencePattern(text: string): string {
   return Array.from(text, (character) => {
-    const encoded = Array.from(new TextEncoder().encode(character), byte => `%${byte.toString(16).padStart(2, '0')}`).join('');
+    const encoded = encodeHex(encodeUtf8(character)).replace(/../g, '%$&');
     return `(?:${encoded}|${encoded.toUpperCase()}|${character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&')})`;
   }).join('');
 }
@@ -79,25 +88,36 @@ function replacePasswordOccurrences(path: string, password: string): string {
   return path.replace(pattern, (_, replacedParameter: string | undefined) => replacedParameter ?? '{password}');
 }
 
-/** Moves the credentials out of one camera's `urls`, and merges them with `knownCredentials`. */
-export function extractCredentials(urls: CameraUrl[], knownCredentials: CameraCredentials): CredentialExtraction {
-  const extraction: CredentialExtraction = { urlTemplates: [], credentials: { ...knownCredentials }, hasConflict: false };
-  for (const { username, password } of urls) {
-    recordCredential(extraction, 'username', username);
-    recordCredential(extraction, 'password', password);
-  }
-  const urlsWithoutParameters = urls.map((url) => {
-    let { path } = url;
-    for (const name of ['password', 'username', 'token'] as const) {
-      path = replaceParameters(extraction, path, name);
+function formatUrlTemplate(url: CameraUrl, password: string): string {
+  return formatCameraUrl({ ...url, username: '', password: '', path: replacePasswordOccurrences(url.path, password) });
+}
+
+export function usesCredential({ streamUrl, snapshotUrl }: CameraUrls, name: CredentialName): boolean {
+  return [streamUrl, snapshotUrl].some(urlTemplate => urlTemplate?.includes(`{${name}}`));
+}
+
+/** Moves the credentials out of a camera's valid URLs, and merges them with `knownCredentials`. */
+export function separateCredentials({ streamUrl, snapshotUrl }: CameraUrls, knownCredentials: CameraCredentials): SeparatedCamera {
+  const extraction = { credentials: { ...knownCredentials }, hasConflict: false };
+  const stream = parseValidCameraUrl(streamUrl);
+  const snapshot = snapshotUrl ? parseValidCameraUrl(snapshotUrl) : null;
+  const urls = snapshot ? [stream, snapshot] : [stream];
+
+  for (const url of urls) {
+    recordCredential(extraction, 'username', url.username);
+    recordCredential(extraction, 'password', url.password);
+    for (const name of CREDENTIAL_NAMES) {
+      url.path = replaceParameters(extraction, url.path, name);
     }
-    return { ...url, username: '', password: '', path };
-  });
-  const urlTemplates = urlsWithoutParameters.map(url => formatCameraUrl({
-    ...url,
-    path: replacePasswordOccurrences(url.path, extraction.credentials.password),
-  }));
-  return { ...extraction, urlTemplates };
+  }
+
+  const { credentials } = extraction;
+  const templates = {
+    streamUrl: formatUrlTemplate(stream, credentials.password),
+    snapshotUrl: snapshot && formatUrlTemplate(snapshot, credentials.password),
+  };
+  const requiresLogin = CREDENTIAL_NAMES.some(name => credentials[name] !== '' || usesCredential(templates, name));
+  return { ...extraction, details: { ...templates, requiresLogin } };
 }
 
 /** Substitutes the placeholders of `urlTemplate`, and escapes the characters that native URL parsers reject. */
@@ -107,8 +127,4 @@ export function renderUrlTemplate(urlTemplate: string, credentials: CameraCreden
     .replace(PLACEHOLDER_PATTERN, (_, name: CredentialName) => encodeURIComponent(credentials[name]))
     .replace(/[^\w\-.~:/?@!$&'()*+,;=%]|%(?![\da-f]{2})/giu, character => encodeURIComponent(character));
   return formatCameraUrl({ ...url, path });
-}
-
-export function hasCredentialPlaceholder(urlTemplate: string): boolean {
-  return urlTemplate.search(PLACEHOLDER_PATTERN) !== -1;
 }

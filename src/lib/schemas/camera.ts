@@ -1,28 +1,13 @@
-import type { CameraCredentials } from '@/lib/camera/url-credentials';
+import type { CameraUrls } from '@/lib/camera/url-credentials';
 import * as z from 'zod';
+import { CAMERA_BRANDS } from '@/lib/camera/brand-presets';
 import { parseCameraUrl } from '@/lib/camera/camera-url';
-import { extractCredentials, hasCredentialPlaceholder, NO_CREDENTIALS } from '@/lib/camera/url-credentials';
+import { NO_CREDENTIALS, separateCredentials } from '@/lib/camera/url-credentials';
 import { cleanText } from '@/lib/protocol/text-normalization';
 import { toMessage } from './message-key';
 
 export const MAX_CAMERA_NAME_LENGTH = 40;
 const MAX_CREDENTIAL_LENGTH = 128;
-
-type CameraUrls = { streamUrl: string; snapshotUrl: string | null };
-
-type SeparatedCamera = {
-  /** Safe to store in SQLite and to export. */
-  details: CameraUrls & { requiresLogin: boolean };
-  credentials: CameraCredentials;
-  hasConflict: boolean;
-};
-
-function separateCredentials({ streamUrl, snapshotUrl }: CameraUrls, knownCredentials: CameraCredentials): SeparatedCamera {
-  const urls = [streamUrl, snapshotUrl ?? ''].map(parseCameraUrl).filter(url => url !== null);
-  const { urlTemplates, credentials, hasConflict } = extractCredentials(urls, knownCredentials);
-  const requiresLogin = Object.values(credentials).some(value => value !== '') || urlTemplates.some(hasCredentialPlaceholder);
-  return { details: { streamUrl: urlTemplates[0] ?? '', snapshotUrl: urlTemplates[1] ?? null, requiresLogin }, credentials, hasConflict };
-}
 
 /** The login is sent to both URLs, so they must name one host. */
 function hasSingleHost({ streamUrl, snapshotUrl }: CameraUrls): boolean {
@@ -50,9 +35,23 @@ const credentialSchema = z.string()
 
 export const cameraLoginSchema = z.object({ username: credentialSchema, password: credentialSchema, token: z.string().trim() });
 
+export const brandPresetSchema = z.object({
+  brand: z.enum(CAMERA_BRANDS),
+  host: z.string()
+    .overwrite(text => cleanText(text).toLowerCase())
+    .refine(host => parseCameraUrl(`rtsp://${host}`)?.host === host, toMessage('camera.errors.host')),
+});
+
 /** The camera form. Its output separates the fields for SQLite from the `credentials`. */
 export const cameraSchema = z
-  .object({ name: nameSchema, streamUrl: streamUrlSchema, snapshotUrl: snapshotUrlSchema, username: credentialSchema, password: credentialSchema, isShared: z.boolean() })
+  .object({
+    name: nameSchema,
+    streamUrl: streamUrlSchema,
+    snapshotUrl: snapshotUrlSchema,
+    username: credentialSchema,
+    password: credentialSchema,
+    isShared: z.boolean(),
+  })
   .refine(hasSingleHost, SINGLE_HOST_ISSUE)
   .transform(({ name, username, password, isShared, ...urls }, context) => {
     const { details, credentials, hasConflict } = separateCredentials(urls, { username, password, token: '' });
@@ -71,4 +70,5 @@ export const exportedCameraSchema = z
     return { name, ...details, requiresLogin: requiresLogin || details.requiresLogin };
   });
 
+export type BrandPresetInput = z.input<typeof brandPresetSchema>;
 export type CameraInput = z.input<typeof cameraSchema>;

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import type { Camera } from '@/lib/database/schema';
+import type { CameraInput } from '@/lib/schemas/camera';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackHeader } from '@/components/layout/stack-header';
+import { Button } from '@/components/ui';
+import { useActivePanel } from '@/hooks/use-active-panel';
+import { useServiceMutation } from '@/hooks/use-service-mutation';
+import { deleteCamera, updateCamera } from '@/lib/services/camera.service';
+import { requestConfirmation } from '@/stores/confirmation-store';
+import { CameraForm } from './components/camera-form';
+import { useRouteCamera } from './hooks/use-route-camera';
+
+function EditCameraForm({ camera }: { camera: Camera }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reference = { cameraId: camera.id, panelId: useActivePanel().id };
+  const { name, streamUrl, snapshotUrl } = camera;
+  const { mutateAsync: saveCamera } = useServiceMutation(updateCamera);
+  const deletion = useServiceMutation(deleteCamera);
+
+  async function submitCamera(values: CameraInput): Promise<void> {
+    await saveCamera({ ...values, ...reference });
+    navigation.goBack();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('camera.deletion.title', { name }),
+      description: t('camera.deletion.description'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate(reference);
+    }
+  }
+
+  return (
+    <CameraForm
+      header={<StackHeader title={t('camera.form.editTitle')} subtitle={name} />}
+      defaultValues={{ name, streamUrl, snapshotUrl: snapshotUrl ?? '', username: '', password: '', isShared: camera.panelId === null }}
+      passwordHint={t(camera.requiresLogin ? 'camera.form.keepPasswordHint' : 'camera.form.passwordHint')}
+      onSubmit={submitCamera}
+    >
+      <Button
+        variant="danger"
+        icon="trash-can-outline"
+        className="mt-3"
+        label={t('camera.deletion.button')}
+        disabled={deletion.isPending}
+        onPress={() => void confirmDeletion()}
+      />
+    </CameraForm>
+  );
+}
+
+export function EditCameraScreen(): ReactNode {
+  const navigation = useNavigation();
+  const camera = useRouteCamera();
+
+  // Runs after a deletion has unmounted the form, whose DiscardGuard would otherwise ask about unsaved edits.
+  useEffect(() => {
+    if (!camera) {
+      navigation.navigate('Tabs', { screen: 'Camera' }, { pop: true });
+    }
+  }, [camera, navigation]);
+
+  return camera && <EditCameraForm camera={camera} />;
+}
