@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { zones } from '@/lib/database/schema';
 import { fillField, launchApp, openTab, pasteAlert, pressButton } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';
+import { failWrites } from '../support/test-dependencies';
 
 let fixture;
 
@@ -61,5 +62,53 @@ describe('paste sheet', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/This is your own command/);
     expect(screen.getByRole('button', { name: 'Add to history' })).toBeDisabled();
+  });
+
+  it('refuses a time in the future', async () => {
+    await openPasteSheet('AC power fail');
+    await pressButton('Time, Now');
+    await fillField('Time picker', '23:00');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('The time can’t be in the future.');
+  });
+
+  it('refuses a huge text without loading all of it into the field', async () => {
+    await openPasteSheet('System armed '.repeat(100_000));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/longer than 2000 characters/);
+    expect(screen.getByLabelText('Message').props.value).toHaveLength(4000);
+  });
+
+  it('stores the edited text', async () => {
+    await openPasteSheet('Hello');
+    await fillField('Message', 'AC power fail');
+    await pressButton('Add to history');
+
+    expect(fixture.readEvents()).toMatchObject([{ rawText: 'AC power fail' }]);
+  });
+
+  it('asks before it discards an edited text', async () => {
+    await openPasteSheet('Hello');
+    await fillField('Message', 'AC power fail');
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+
+  it('keeps the text for another try when the write fails', async () => {
+    failWrites(fixture.database, 'INSERT', 'events');
+    await pasteAlert(fixture.dependencies, 'AC power fail');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('AC power fail');
+    expect(screen.getByRole('button', { name: 'Add to history' })).toBeEnabled();
+  });
+
+  it.each(['Text from the panel', 'Panel', 'Received', 'Add to history'])('does not render "%s" again on a keystroke', async (text) => {
+    await openPasteSheet('');
+    await fillField('Message', 'AC power fai');
+    const previousProps = screen.getByText(text).props;
+    await fillField('Message', 'AC power fail');
+
+    expect(screen.getByText(text).props).toBe(previousProps);
   });
 });

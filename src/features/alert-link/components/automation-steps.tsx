@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Card, Section, Text } from '@/components/ui';
+import { Card, Chip, Section, Text } from '@/components/ui';
 
+const PLATFORMS = ['ios', 'android'] as const;
 const PLATFORM_STEPS = ['create', 'trigger', 'encode', 'open'] as const;
 
 export function AutomationSteps({ simNumber }: { simNumber: string }): ReactNode {
   const { t } = useTranslation();
-  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  const [platform, setPlatform] = useState<typeof PLATFORMS[number]>(Platform.OS === 'ios' ? 'ios' : 'android');
   const steps = [
     t('alertLink.copyStep'),
     ...PLATFORM_STEPS.map(step => t(`alertLink.${platform}.steps.${step}`, { simNumber })),
@@ -15,7 +17,12 @@ export function AutomationSteps({ simNumber }: { simNumber: string }): ReactNode
   ];
 
   return (
-    <Section title={t(`alertLink.${platform}.title`)} footnote={t(`alertLink.${platform}.footnote`)}>
+    <Section title={t('alertLink.stepsTitle')} footnote={t(`alertLink.${platform}.footnote`)}>
+      <View role="radiogroup" className="flex-row gap-2">
+        {PLATFORMS.map(option => (
+          <Chip key={option} role="radio" label={t(`alertLink.${option}.name`)} isSelected={option === platform} onPress={() => setPlatform(option)} />
+        ))}
+      </View>
       <Card className="gap-3.5 p-3.5">
         {steps.map((step, stepIndex) => (
           <View key={step} accessible className="flex-row gap-3">

@@ -11,29 +11,20 @@ import { EVENT_TYPES } from '@/types/event';
 
 type FilterChipProps<T> = {
   title: string;
-  /** The label of the option that turns the filter off. */
-  allLabel: string;
-  options: Option<T>[];
+  /** The option whose value is null turns the filter off. */
+  options: Option<T | null>[];
   value: T | null;
   onChange: (value: T | null) => void;
 };
 
-function FilterChip<T>({ title, allLabel, options, value, onChange }: FilterChipProps<T>): ReactNode {
+function FilterChip<T>({ title, options, value, onChange }: FilterChipProps<T>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const label = options.find(option => option.value === value)?.title ?? allLabel;
+  const label = options.find(option => option.value === value)?.title ?? title;
 
   return (
     <>
       <Chip label={label} accessibilityLabel={`${title}, ${label}`} trailingIcon="chevron-down" isSelected={value !== null} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <OptionSheet<T | null>
-          title={title}
-          options={[{ value: null, title: allLabel }, ...options]}
-          value={value}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <OptionSheet title={title} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
@@ -46,6 +37,7 @@ type FilterBarProps = {
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const zones = useZones(filter.panelId);
+  const typeOptions = EVENT_TYPES.map(type => ({ value: type, title: t(`eventTitles.types.${type}`), ...EVENT_TYPE_ICONS[type] }));
   const namedZoneOptions = zones.filter(zone => zone.name !== '').map(({ code, name }) => ({ value: code, title: name, subtitle: code }));
   const unnamedZoneOptions = zones.filter(zone => zone.name === '').map(({ code }) => ({ value: code, title: code }));
   const showsCommands = filter.kind === 'command';
@@ -55,15 +47,13 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4 pt-1 pb-2">
         <FilterChip
           title={t('events.filters.type')}
-          allLabel={t('events.filters.allTypes')}
-          options={EVENT_TYPES.map(type => ({ value: type, title: t(`eventTitles.types.${type}`), ...EVENT_TYPE_ICONS[type] }))}
+          options={[{ value: null, title: t('events.filters.allTypes'), icon: 'format-list-bulleted' }, ...typeOptions]}
           value={filter.type}
           onChange={type => onChange({ ...filter, kind: 'event', type })}
         />
         <FilterChip
           title={t('events.filters.zone')}
-          allLabel={t('events.filters.allZones')}
-          options={[...namedZoneOptions, ...unnamedZoneOptions]}
+          options={[{ value: null, title: t('events.filters.allZones') }, ...namedZoneOptions, ...unnamedZoneOptions]}
           value={filter.zoneCode}
           onChange={zoneCode => onChange({ ...filter, kind: 'event', zoneCode })}
         />
