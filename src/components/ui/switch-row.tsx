@@ -17,6 +17,7 @@ export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowPr
         <Switch
           accessible
           aria-checked={value}
+          aria-disabled={disabled}
           aria-label={content.title}
           value={value}
           disabled={disabled}
