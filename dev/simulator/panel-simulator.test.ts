@@ -24,3 +24,10 @@ it.each(CONTROL_ACTIONS)('sends a reply that confirms %s', async (action) => {
 
   expect(readCommands()).toMatchObject([{ state: 'confirmed' }]);
 });
+
+it('stores nothing from a setup message with an invalid line', () => {
+  const simulator = createPanelSimulator('1234');
+
+  expect(simulator.receiveSms('1234#TEL#sms#1#111#\n1234#TEL#sms#7#222#')).toBe('Invalid command');
+  expect(simulator.state.setup.numbers).toEqual({});
+});

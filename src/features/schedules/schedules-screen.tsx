@@ -46,6 +46,7 @@ export function SchedulesScreen(): ReactNode {
 
   const scope: SyncScope = { panelId: panel.id, actions: ['schedSet'] };
   const subtitle = t('sync.slotUsage', { name: panel.name, usedCount: schedules.length, slotCount: SCHEDULE_POSITIONS.length });
+  const mayRunOldTimes = schedules.some(schedule => schedule.mayBeOnPanel && schedule.syncStatus === 'unsent');
 
   function addSchedule(): void {
     if (schedules.length < SCHEDULE_POSITIONS.length) {
@@ -66,7 +67,7 @@ export function SchedulesScreen(): ReactNode {
     <ScrollScreen header={header} footer={<SyncButton scope={scope} />}>
       <SyncNotices scope={scope} />
       <WeekGrid schedules={schedules} />
-      <Section title={t('schedules.section')} footnote={t('schedules.footnote')}>
+      <Section title={t('schedules.section')} footnote={mayRunOldTimes ? t('schedules.footnote') : undefined}>
         <ListGroup>
           {schedules.map(schedule => <ScheduleRow key={schedule.id} schedule={schedule} onPress={() => setEditor({ schedule })} />)}
           {schedules.length === 0 && (

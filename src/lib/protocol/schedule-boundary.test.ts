@@ -17,3 +17,10 @@ it('finds the end of a period that began yesterday', () => {
 it('returns null without schedules', () => {
   expect(findNextScheduleBoundary([], 0)).toBeNull();
 });
+
+it('reports arming where one period ends as the next begins', () => {
+  const mondayMorning = { days: 1, armTime: '06:00', disarmTime: '12:00', mode: 'away' };
+  const mondayNight = new Date(2027, 0, 4, 3).getTime();
+
+  expect(findNextScheduleBoundary([SUNDAY_NIGHT, mondayMorning], mondayNight)).toMatchObject({ armState: 'away' });
+});
