@@ -11,7 +11,7 @@ export type Names = {
   zones: { code: string; name: string }[];
 };
 
-type Name = { tokens: string[]; term: Term };
+type Name = { tokens: string[]; term: Term; hasZoneCode?: boolean };
 
 /** Masking one of these could turn a denial into a report. */
 const DENYING_CONCEPTS: Concept[] = ['negation', 'no', 'none', 'notArmed', 'failure', 'fault', 'refusal', 'hypothetical', 'question'];
@@ -24,6 +24,12 @@ const ALERT_CONCEPTS: Concept[] = [
   ...['battery', 'mains', 'voltage', 'line', 'powerFail', 'lowBattery', 'sensorLost'] as const,
 ];
 
+const HEADING_END_PATTERN = /^(?::|\d+\D)/;
+
+function joinTokens(tokens: string[]): string {
+  return ` ${tokens.join(' ')} `;
+}
+
 function listNames({ panelName, zones }: Names): Name[] {
   const zoneNames = zones.filter(zone => zone.name !== '').map(zone => ({ tokens: tokenizeText(zone.name), term: createSensorTerm(zone.code) }));
   return [...zoneNames, { tokens: tokenizeText(panelName), term: { concept: 'system' } }];
@@ -31,7 +37,7 @@ function listNames({ panelName, zones }: Names): Name[] {
 
 /** True if the panel's own wording could contain the tokens of `name`. */
 function isAmbiguous(name: Name, lexicon: Lexicon): boolean {
-  const hasOwnWord = name.tokens.some(token => /^\p{L}{2}/u.test(token) && !lexicon.tokens.has(token));
+  const hasOwnWord = name.tokens.some(token => /^\D{2}/.test(token) && !lexicon.tokens.has(token));
   return !hasOwnWord || hasConcept(tagTerms(name.tokens, lexicon), DENYING_CONCEPTS);
 }
 
@@ -40,9 +46,15 @@ function isMaskable(name: Name, lexicon: Lexicon): boolean {
   return tagTerms(name.tokens, lexicon).some(term => term.zoneCode === undefined && !hasConcept([term], ['alarm', 'number', 'boundary']));
 }
 
-/** After its zone code, even an ambiguous name is certainly a name: "W3 Disarmed". */
-function prefixZoneCode({ tokens, term }: Name): Name[] {
-  return term.zoneCode === undefined ? [] : [{ tokens: [term.zoneCode.toLowerCase(), ...tokens], term }];
+/** Includes the zone code in `name` where the text has both: "W3 Disarmed" is certainly a name. */
+function includeZoneCode(name: Name, joinedTokens: string): Name {
+  const tokens = [name.term.zoneCode?.toLowerCase() ?? '', ...name.tokens];
+  return joinedTokens.includes(joinTokens(tokens)) ? { ...name, tokens, hasZoneCode: true } : name;
+}
+
+/** True for a zone's name alone, and for an alert that says nothing about arming. */
+function isAboutZone(terms: Term[]): boolean {
+  return terms.every(term => term.citesSensor) || (hasConcept(terms, ALERT_CONCEPTS) && !hasConcept(terms, ARM_CONCEPTS));
 }
 
 function replaceNames(tokens: string[], names: Name[]): Segment[] {
@@ -55,28 +67,25 @@ function replaceNames(tokens: string[], names: Name[]): Segment[] {
   return replacePhrases(tokens, trie);
 }
 
-/** Removes a heading of unknown words, as in "Elm Road 4: Disarm". It is the name that the panel has for itself. */
+/** Removes a heading of unknown words up to a colon or a date, as in "Elm Road 4: Disarm". It is the panel's name for itself. */
 export function removeHeading(segments: Segment[], lexicon: Lexicon): Segment[] {
-  const bodyIndex = segments.indexOf(':') + 1;
+  const bodyIndex = segments.findIndex(segment => typeof segment === 'string' && HEADING_END_PATTERN.test(segment)) + 1;
   const headingTerms = tagTerms(segments.slice(0, bodyIndex), lexicon);
-  const isName = hasConcept(headingTerms, ['unknown']) && headingTerms.every(term => hasConcept([term], ['unknown', 'number']));
+  const isName = hasConcept(headingTerms, ['unknown']) && headingTerms.every(term => hasConcept([term], ['unknown', 'number', 'time']));
   return isName ? segments.slice(bodyIndex) : segments;
 }
 
 /**
  * Replaces the names of the panel and its zones, so that their words are not read as keywords. An
- * ambiguous name ("Not", "Home", "Armed") is replaced only in an alert that says nothing else about arming.
+ * ambiguous name ("Not", "Home", "Armed") is replaced only if the rest of the text is about a zone.
  */
 export function maskNames(tokens: string[], names: Names, lexicon: Lexicon): Segment[] {
-  const tokenSet = new Set(tokens);
-  const citedNames = listNames(names).filter(name => name.tokens.every(token => tokenSet.has(token)) && isMaskable(name, lexicon));
-  if (citedNames.length === 0) {
-    return tokens;
-  }
+  const joinedTokens = joinTokens(tokens);
+  const citedNames = listNames(names)
+    .filter(name => joinedTokens.includes(joinTokens(name.tokens)) && isMaskable(name, lexicon))
+    .map(name => includeZoneCode(name, joinedTokens));
+  const certainNames = citedNames.filter(name => name.hasZoneCode || !isAmbiguous(name, lexicon));
   const segments = replaceNames(tokens, citedNames);
-  const remainingTerms = tagTerms(segments, lexicon);
-  if (hasConcept(remainingTerms, ALERT_CONCEPTS) && !hasConcept(remainingTerms, ARM_CONCEPTS)) {
-    return segments;
-  }
-  return replaceNames(tokens, citedNames.flatMap(name => isAmbiguous(name, lexicon) ? prefixZoneCode(name) : [name]));
+  const canMaskEveryName = certainNames.length === citedNames.length || isAboutZone(tagTerms(segments, lexicon));
+  return canMaskEveryName ? segments : replaceNames(tokens, certainNames);
 }

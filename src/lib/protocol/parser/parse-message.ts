@@ -2,6 +2,7 @@ import type { Names } from './mask-names';
 import type { Clause } from './terms';
 import type { ParsedMessage } from '@/types/message';
 import type { CommandProfile } from '@/types/profile';
+import { DEFAULT_PROFILE } from '@/lib/protocol/built-in-profiles';
 import { combineTerms } from './combine-terms';
 import { getLexicon } from './lexicon';
 import { maskNames, removeHeading } from './mask-names';
@@ -11,6 +12,7 @@ import { findSlot, readSetupReference } from './read-references';
 import { splitClauses } from './split-clauses';
 import { tagTerms } from './tag-terms';
 import { findTaughtPhrase } from './taught-phrases';
+import { hasConcept } from './terms';
 import { tokenizeText } from './tokenize-text';
 
 export type ParserContext = Names & { profile: CommandProfile };
@@ -46,6 +48,12 @@ export function parseMessage(redactedText: string, context: ParserContext): Pars
   const message = { ...UNRECOGNIZED_MESSAGE, ...fields };
   const terms = clauses.flat();
   return isSetupReply(message) ? { ...message, ...readSetupReference(terms) } : { ...message, slot: findSlot(terms, ['card']) };
+}
+
+/** True for a text such as "OK", which a panel can send in reply to any command. */
+export function isBareAcknowledgement(redactedText: string): boolean {
+  const terms = parseClauses(redactedText, { profile: DEFAULT_PROFILE, panelName: '', zones: [] }).flat();
+  return terms.length > 0 && terms.every(term => hasConcept([term], ['success', 'accepted', 'echo']));
 }
 
 /** True if `message` can answer a setup command. Otherwise its `slot` is that of an RFID card that was used. */

@@ -1,10 +1,10 @@
 import type { Clause, Concept, Term } from './terms';
 import type { PhraseMeaning } from '@/types/profile';
+import { FAULT_TYPES } from '@/types/event';
 import { MEANING_FIELDS } from './meanings';
-import { findZoneCode } from './read-references';
 import { ARM_KEYWORDS, hasConcept } from './terms';
 
-export type Alert = { meaning: PhraseMeaning; zoneCode: string | null };
+export type Alert = { meaning: PhraseMeaning; rank: number; zoneCode: string | null };
 
 /** Most important first. The bare word "alarm" ranks below the faults, because panels put it above any alert. */
 const ALERT_MEANINGS = new Map<Concept, PhraseMeaning>([
@@ -38,7 +38,7 @@ const SENSOR_MEANINGS: Partial<Record<PhraseMeaning, PhraseMeaning>> = {
 
 const PANEL_MEANINGS: PhraseMeaning[] = ['powerFail', 'powerRestore', 'lineCut', 'lineRestore'];
 
-/** Returns the part of `clause` that states facts: all of "Battery low" in "Battery low please replace". */
+/** Returns the part of `clause` that states facts: "Battery low" in "Battery low please replace". */
 function selectAssertedTerms(clause: Clause): Term[] {
   if (hasConcept(clause, ['question', 'saved'])) {
     return [];
@@ -57,32 +57,35 @@ function findStandaloneSensor(clauses: Clause[]): Term | undefined {
     .find(term => term.concept === 'sensor');
 }
 
-function createAlert(meaning: PhraseMeaning, relatedTerms: Term[]): Alert {
-  if (PANEL_MEANINGS.includes(meaning) || !relatedTerms.some(term => term.citesSensor)) {
-    return { meaning, zoneCode: null };
+function createAlert(meaning: PhraseMeaning, term: Term, nearbySensor: Term | undefined): Alert {
+  const rank = ALERT_CONCEPTS.indexOf(term.concept);
+  if (PANEL_MEANINGS.includes(meaning) || !(term.citesSensor || nearbySensor)) {
+    return { meaning, rank, zoneCode: null };
   }
-  return { meaning: SENSOR_MEANINGS[meaning] ?? meaning, zoneCode: findZoneCode(relatedTerms) };
+  return { meaning: SENSOR_MEANINGS[meaning] ?? meaning, rank, zoneCode: term.zoneCode ?? nearbySensor?.zoneCode ?? null };
 }
 
-function isRecoveryOf(recovery: Alert, fault: Alert): boolean {
-  const { recoveredFault } = MEANING_FIELDS[recovery.meaning];
-  return recoveredFault === fault.meaning && recovery.zoneCode === fault.zoneCode;
+/** Equal for a fault and its recovery. */
+function getAlertKey({ meaning, rank, zoneCode }: Alert): string {
+  const faultType = MEANING_FIELDS[meaning].recoveredFault ?? FAULT_TYPES.find(type => type === meaning);
+  return `${faultType ?? rank} ${zoneCode}`;
 }
 
-/** Returns the first alert of each kind, most important first. A fault that the text also reports as over is omitted. */
+/** Returns the alerts, most important first. Of a fault and its recovery, only the later one remains. */
 export function readAlerts(clauses: Clause[]): Alert[] {
   const assertions = clauses.map(selectAssertedTerms);
   const standaloneSensor = findStandaloneSensor(assertions);
-  const alertsByConcept = new Map<Concept, Alert>();
+  const alertsByKey = new Map<string, Alert>();
 
   for (const clause of assertions) {
+    const nearbySensor = clause.find(term => term.zoneCode) ?? standaloneSensor ?? clause.find(term => term.citesSensor);
     for (const term of clause) {
       const meaning = ALERT_MEANINGS.get(term.concept);
-      if (meaning && !alertsByConcept.has(term.concept)) {
-        alertsByConcept.set(term.concept, createAlert(meaning, [term, ...clause].concat(standaloneSensor ?? [])));
+      if (meaning) {
+        const alert = createAlert(meaning, term, nearbySensor);
+        alertsByKey.set(getAlertKey(alert), alert);
       }
     }
   }
-  const alerts = ALERT_CONCEPTS.flatMap(concept => alertsByConcept.get(concept) ?? []);
-  return alerts.filter(alert => !alerts.some(other => isRecoveryOf(other, alert)));
+  return [...alertsByKey.values()].sort((first, second) => first.rank - second.rank);
 }

@@ -1,6 +1,6 @@
 import type { Clause, Concept, Term } from './terms';
 import type { PhraseMeaning } from '@/types/profile';
-import { ARM_VERBS, hasConcept } from './terms';
+import { ARM_KEYWORDS, ARM_VERBS, hasConcept, hasSequence } from './terms';
 
 type ArmMeaning = Extract<PhraseMeaning, 'armed' | 'away' | 'home' | 'disarmed'>;
 
@@ -26,25 +26,25 @@ const SUBJECT_CONCEPTS: Concept[] = ['system', 'premises', 'partition', 'status'
 /** All that a clause may contain for an arm verb in it to be a report. */
 const VERB_REPORT_CONCEPTS: Concept[] = [...ARM_VERBS, ...SUBJECT_CONCEPTS, 'agent', 'card', 'changedTo', 'on', 'activated', 'success', 'ready', 'notArmed', 'time', 'irrelevant'];
 
-/** A clause with more unknown words is prose, which can qualify a keyword in ways that the vocabulary lacks. */
+/** A clause with more unknown words is prose, not a status. */
 const MAX_UNKNOWN_WORD_COUNT = 4;
 
-function isProse(clause: Clause): boolean {
-  const isUnknown = (index: number): boolean => clause[index]?.concept === 'unknown';
-  const hasAdjective = clause.some((term, index) => term.concept === 'armed' && isUnknown(index + 1) && isUnknown(index + 2));
-  return (hasAdjective && !hasConcept(clause, SUBJECT_CONCEPTS)) || clause.filter((_, index) => isUnknown(index)).length > MAX_UNKNOWN_WORD_COUNT;
+/** True if an unknown word may qualify the keyword: "system nearly armed", "armed gang arrested". */
+function hasUnknownQualifier(clause: Clause): boolean {
+  return hasSequence(clause, [['system'], ['unknown'], ARM_KEYWORDS])
+    || (hasSequence(clause, [['armed'], ['unknown'], ['unknown']]) && !hasConcept(clause, SUBJECT_CONCEPTS))
+    || clause.filter(term => term.concept === 'unknown').length > MAX_UNKNOWN_WORD_COUNT;
 }
 
 /** An echoed command is a report only if the panel adds that it succeeded. */
 function isVerbReport(clause: Clause): boolean {
   const isSuccessful = hasConcept(clause, ['success']);
-  return clause.every(term => VERB_REPORT_CONCEPTS.includes(term.concept) || (term.concept === 'echo' && isSuccessful));
+  return clause.every(term => VERB_REPORT_CONCEPTS.includes(term.concept) || (isSuccessful && hasConcept([term], ['echo', 'number'])));
 }
 
 /** True for a text that instructs ("To leave, arm") or acknowledges a timer ("Arm 22:00 OK"). */
 function isInstructionOrTimer(terms: Term[]): boolean {
-  const hasTimedVerb = terms.some((term, index) => ARM_VERBS.includes(term.concept) && terms[index + 1]?.concept === 'time');
-  return hasConcept(terms, ['hypothetical', 'question', 'timer']) || (hasTimedVerb && hasConcept(terms, ['success']));
+  return hasConcept(terms, ['hypothetical', 'question', 'timer']) || (hasSequence(terms, [ARM_VERBS, ['time']]) && hasConcept(terms, ['success']));
 }
 
 /** True if a mode is next to no keyword, and so may or may not qualify "armed". A heading before "system" does not. */
@@ -65,7 +65,7 @@ function listMeanings(terms: Term[]): ArmMeaning[] {
 function selectCertainTerms(clauses: Clause[]): Term[] {
   const canVerbsReport = !isInstructionOrTimer(clauses.flat());
   return clauses
-    .filter(clause => !hasConcept(clause, VOIDING_CONCEPTS) && !isProse(clause))
+    .filter(clause => !hasConcept(clause, VOIDING_CONCEPTS) && !hasUnknownQualifier(clause))
     .flatMap(clause => canVerbsReport && isVerbReport(clause) ? clause : clause.filter(term => !ARM_VERBS.includes(term.concept)));
 }
 

@@ -6,7 +6,6 @@ import type { ParsedMessage } from '@/types/message';
 const MAX_SLOT = 6;
 
 const SETUP_ACTIONS_BY_CONCEPT: Partial<Record<Concept, SetupAction>> = {
-  sensor: 'zoneSet',
   card: 'rfidSet',
   timer: 'schedSet',
   phoneNumber: 'numbersSet',
@@ -23,6 +22,6 @@ export function findSlot(terms: Term[], concepts: Concept[]): number | null {
 
 /** The first record in a reply is its subject, and any later one is a value: "Card 1 zone 2 saved". */
 export function readSetupReference(terms: Term[]): Pick<ParsedMessage, 'setupAction' | 'slot'> {
-  const [setupAction = null] = terms.flatMap(term => SETUP_ACTIONS_BY_CONCEPT[term.concept] ?? []);
+  const [setupAction = null] = terms.flatMap(term => term.citesSensor ? 'zoneSet' as const : SETUP_ACTIONS_BY_CONCEPT[term.concept] ?? []);
   return { setupAction, slot: findSlot(terms, ['card', 'timer', 'phoneNumber']) };
 }

@@ -1,11 +1,11 @@
 import type { Clause, Concept, Term } from './terms';
-import { hasConcept } from './terms';
+import { hasConcept, hasSequence } from './terms';
 
 /** A clause cannot end with one of these, so the line was wrapped: "System not⏎armed". */
 const CONTINUING_CONCEPTS: Concept[] = ['negation', 'no', 'hypothetical'];
 
 /** Alone, one of these qualifies the previous clause: "Armed, pending". */
-const DEPENDENT_CONCEPTS: Concept[] = [...CONTINUING_CONCEPTS, 'none', 'off', 'question', 'number', 'timeUnit'];
+const DEPENDENT_CONCEPTS: Concept[] = [...CONTINUING_CONCEPTS, 'none', 'off', 'question'];
 
 function splitAtBoundaries(terms: Term[]): Clause[] {
   let clause: Clause = [];
@@ -24,8 +24,8 @@ function splitAtBoundaries(terms: Term[]): Clause[] {
 }
 
 function isDependent(clause: Clause): boolean {
-  const isListItem = clause[0]?.concept === 'number' && !hasConcept(clause, ['timeUnit']);
-  return !isListItem && clause.every(term => DEPENDENT_CONCEPTS.includes(term.concept));
+  const isDuration = clause.length === 2 && hasSequence(clause, [['number'], ['timeUnit']]);
+  return isDuration || (clause.length === 1 && hasConcept(clause, DEPENDENT_CONCEPTS));
 }
 
 /** Splits at line breaks and sentence punctuation. A question mark stays in the clause that it ends. */
@@ -34,7 +34,7 @@ export function splitClauses(terms: Term[]): Clause[] {
   for (const clause of splitAtBoundaries(terms)) {
     const previousClause = clauses.at(-1);
     if (previousClause && isDependent(clause)) {
-      clause.forEach(term => previousClause.push(term));
+      previousClause.push(...clause);
     }
     else if (clause.length > 0) {
       clauses.push(clause);

@@ -94,3 +94,11 @@ export const ARM_VERBS: Concept[] = ['arm', 'awayArm', 'homeArm', 'disarm'];
 export function hasConcept(terms: Term[], concepts: Concept[]): boolean {
   return terms.some(term => concepts.includes(term.concept));
 }
+
+/** True if adjacent terms have one of the concepts of each element of `sequence`, in that order. */
+export function hasSequence(terms: Term[], sequence: Concept[][]): boolean {
+  return terms.some((_, startIndex) => sequence.every((concepts, offset) => {
+    const term = terms[startIndex + offset];
+    return term !== undefined && concepts.includes(term.concept);
+  }));
+}

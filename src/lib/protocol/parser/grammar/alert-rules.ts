@@ -78,6 +78,7 @@ export const ALERT_RULES: GrammarRule[] = [
   // "Signal lost" is a lost sensor only next to a sensor.
   [['signal'], ['lost', 'failure', 'fault', 'none'], 'lost'],
   [['lost', 'fault', 'no', 'none'], ['signal'], 'lost'],
+  [['signal'], ['status'], 'signal'],
   [['signal'], ['restored'], 'restored'],
   [['signal'], [...HEALTHY, 'low', 'number', 'unknown'], 'irrelevant'],
   [['device'], ['device', 'signal', 'line', 'status', 'number'], 'device'],

@@ -19,6 +19,10 @@ export const REPLY_RULES: GrammarRule[] = [
   [['phoneNumber'], ['phoneNumber', 'number'], 'phoneNumber'],
   [['number'], ['timeUnit'], 'duration'],
 
+  // "Power failure SMS: on"
+  [['setting'], ['on', 'enabled'], 'enabled'],
+  [['setting'], ['off', 'disabled'], 'disabled'],
+
   // "Not saved", "not connected"
   [['negation', 'no'], ['success', 'accepted', 'saved', 'good'], 'failure'],
   [['negation', 'no'], ['connected'], 'disconnected'],

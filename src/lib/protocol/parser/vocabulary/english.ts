@@ -4,8 +4,8 @@ const SUCCESS = 'ok|success|successful|successfully|succeeded|succeed|done|compl
 const SENSOR = 'sensor|sensors|detector|detectors';
 
 export const ENGLISH_VOCABULARY: Vocabulary = {
-  armed: ['armed|rearmed', 'arming by|with'],
-  disarmed: ['disarmed|unarmed', 'dis|un|de armed', 'disarming by|with'],
+  armed: ['armed|rearmed', 'auto|re armed', 'arming by|with'],
+  disarmed: ['disarmed|unarmed', 'dis|un|de armed', 'auto disarmed', 'disarming by|with'],
   arm: ['arm|rearm', `arming ${SUCCESS}`, `arm system ${SUCCESS}`, 'final|force|forced|quick arm', 'security|protection|guard on'],
   homeArm: ['partset', 'part set|arm 1|2|3', 'stay|home|partial arming', `stay ${SUCCESS}`, 'home success|successful|successfully'],
   awayArm: ['fullset', 'away arming', `away ${SUCCESS}`, 'full|fully arm|set'],
@@ -16,7 +16,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
   home: ['home|athome'],
   premises: ['home :|is|was|has'],
   mode: ['mode'],
-  status: ['status|state', 'arm|arming|armed status|state'],
+  status: ['status|state', 'arm|arming|armed status|state', 'status request|report'],
   set: ['set'],
   changedTo: ['set|switched|changed to'],
 
@@ -45,7 +45,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
   battery: ['battery|batteries|batt|bat|accumulator|accu', 'battery power', 'batt|bat .'],
   voltage: ['voltage|volt'],
   line: ['line|landline|pstn|tlm|telco', 'phone|telephone|tel line|cable|wire', 'tel . line'],
-  signal: ['signal|contact|connection|communication|comms|comm|link|rf'],
+  signal: ['signal|contact|connection|communication|comms|comm|link'],
   relay: ['relay|output|out|pgm|pg'],
   rfidSwitch: ['rfid switch|output|relay|socket'],
   device: ['gsm|gprs|lte|wifi|ip|lan|ethernet|internet|network|server|siren|bell|sounder|fuse|aux|module|expander|clock|sim', 'wi fi', 'sim|sd card'],
@@ -64,13 +64,13 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
   lost: ['lost|loss|lose|missing|absent|down|cut|outage|interrupted|interruption|broken|removed', 'cut off', 'out of contact|range'],
   good: ['good|normal|fine|healthy|charged|full'],
   restored: ['restored|restore|restoral|restoration|recovered|recover|recovery|resumed|resume|returned|reconnected|back|cleared|clear|reset|end|ended', 'back on'],
-  ready: ['ready'],
+  ready: ['ready', 'ready to arm|set', 'ready for arming'],
   bypassed: ['bypass|bypassed|excluded|omitted|isolated|inhibited'],
   cancelled: ['cancel|cancelled|canceled|abort|aborted|stopped|silenced|postponed|suspended|skipped'],
   fault: ['fault|faults|faulty|trouble|troubles|problem|problems|errors|bad', 'failure of'],
   failure: ['fail|fails|failed|failure|error|err|timeout', 'timed|time out'],
 
-  negation: ['not|never|neither|nor|nothing|nobody|isnt|wasnt|hasnt|didnt', 'isn|wasn|hasn|haven|aren|weren|didn|doesn|don t', 'no longer|one'],
+  negation: ['not|never|neither|nor|nothing|nobody|isnt|wasnt|hasnt|didnt', 'isn|wasn|hasn|haven|aren|weren|didn|doesn|don t', 'no longer|one', 'not yet'],
   no: ['no|without'],
   none: ['none|false|nil', ': no|n|0'],
   hypothetical: [
@@ -87,7 +87,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     'make sure',
     'may have',
   ],
-  setting: ['setting|settings|config|configuration|option|delay|delayed|time|duration|sms|text|content|tone|beep|sound|volume|name|type|function|test|memory'],
+  setting: ['setting|settings|config|configuration|option|delay|delayed|time|duration|sms|text|content|tone|beep|sound|volume|name|type|function|test|memory|attribute'],
   echo: ['command|cmd'],
   listing: ['commands|menu|usage|example|syntax|instructions|history|log', 'help :', 'command list'],
   timeUnit: ['s|sec|secs|second|seconds|min|mins|minute|minutes|hour|hours'],
@@ -102,14 +102,13 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     'can|could not',
     'not possible|allowed|permitted|authorized|authorised|recognized|recognised|supported|valid|correct|understood|able',
     'unknown|bad command|password|code|pin|format|request|user',
-    'not ready to|for',
     'fail|failed|failure to arm|disarm|set|unset',
   ],
 
   alarm: ['alarm|alarms|alarming', 'alarm message|report|notification', 'burglar alarm'],
   triggered: [
     'triggered|trigger|tripped|violated|violation|alarmed|sounding|intrusion|intruder|burglary|burglar|robbery|holdup|duress|panic|sos|emergency|medical',
-    'fire|smoke|gas|flood|flooding|leak|leakage|motion|movement',
+    'fire|smoke|gas|flood|flooding|leak|leakage|motion|movement|vibration|glassbreak',
     'break in',
     'hold up',
     'glass break',
@@ -126,5 +125,8 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
   irrelevant: ['no fault|faults|trouble|troubles|error|errors|alarm|alarms', 'after alarm', 'good night', 'welcome home|back', 'stay safe', 'fail|failed|failure to communicate'],
 
   unknown: ['armed police|response|guard|guards|man|men|forces', 'back up|garden|yard|room', 'call back'],
-  stopWord: ['the|a|an|is|are|was|were|has|have|been|now|already|still|currently|just|of|in|at|to|and|all|your|too|very|goes|went|gone|turned|switched|detected|warning|alert|instant|wireless|radio|am|pm'],
+  stopWord: [
+    'the|a|an|is|are|was|were|has|have|been|of|in|at|to|and|all|your|too|very|goes|went|gone|turned|switched',
+    'now|already|still|current|currently|just|automatically|manually|detected|warning|alert|instant|wireless|radio|rf|am|pm',
+  ],
 };

@@ -66,7 +66,7 @@ export const FRENCH_VOCABULARY: Vocabulary = {
   fault: ['défaut|défauts|panne|anomalie|problème|défaillance'],
   failure: ['échec|échoué|échouée|erreur'],
 
-  negation: ['pas|non|jamais|ne', 'n est|a'],
+  negation: ['pas|non|jamais|ne', 'n est|a', 'pas encore'],
   no: ['aucun|aucune|sans', 'pas|plus de|d'],
   none: ['néant', ': non|aucun|aucune'],
   hypothetical: [

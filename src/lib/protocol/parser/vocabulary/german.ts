@@ -51,7 +51,7 @@ export const GERMAN_VOCABULARY: Vocabulary = {
   fault: ['störung|stoerung|störungen|gestört|gestoert|defekt'],
   failure: ['fehler|fehlgeschlagen|gescheitert'],
 
-  negation: ['nicht|nie|niemals'],
+  negation: ['nicht|nie|niemals', 'noch nicht'],
   no: ['kein|keine|keinen|ohne'],
   none: ['nein', ': kein|keine'],
   hypothetical: [

@@ -26,4 +26,7 @@ export const VENDOR_VOCABULARIES: Partial<Record<string, Vocabulary>> = {
     awayArm: ['away'],
     homeArm: ['* home *'],
   },
+  'watchguard-sms2010': {
+    triggered: ['alarm status : activated'],
+  },
 };
