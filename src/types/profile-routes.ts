@@ -1,4 +1,6 @@
 export type ProfileParamList = {
   Profiles: undefined;
+  ProfileEditor: { profileId: string };
+  TaughtPhrases: { profileId: string };
   TeachPhrase: { eventId: string };
 };

@@ -5,7 +5,7 @@ import { CONTROL_ACTIONS, SETUP_ACTIONS } from '@/types/command';
 import { ONE_KEY_MODES, USER_SLOTS } from '@/types/panel';
 import { getControlValues } from './control-text';
 import { PASSWORD_MASK } from './redaction';
-import { listPlaceholders, PLACEHOLDERS, renderTemplate, splitTemplate } from './template';
+import { listPlaceholders, PLACEHOLDERS, renderTemplate, splitTemplate, usesPlaceholder } from './template';
 import { normalizeText } from './text-normalization';
 
 export const COMMAND_ACTIONS = [...CONTROL_ACTIONS, ...SETUP_ACTIONS];
@@ -60,7 +60,9 @@ function canRenderSameText(templates: Templates, action: CommandAction, controlA
   if (controlTemplate === '' || findPlaceholderError(controlTemplate, controlAction) !== null) {
     return false;
   }
-  return PANEL_VALUE_SETS.some(values => matchesWildcardPattern(
+  const bothTemplates = controlTemplate + templates[action];
+  const dependsOnPanel = usesPlaceholder(bothTemplates, 'userSlot') || usesPlaceholder(bothTemplates, 'oneKeyMode');
+  return (dependsOnPanel ? PANEL_VALUE_SETS : PANEL_VALUE_SETS.slice(0, 1)).some(values => matchesWildcardPattern(
     renderComparableText(controlTemplate, values),
     renderComparableText(templates[action], values),
   ));

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { renderTemplate } from './template';
 
 it('substitutes strings, numbers and booleans', () => {
@@ -10,4 +11,13 @@ it('does not read a value as a placeholder or a replacement pattern', () => {
 
 it('throws for a placeholder without a value', () => {
   expect(() => renderTemplate('{zone}', {})).toThrow('Template placeholder {zone} has no value');
+});
+
+it('inserts any values verbatim', () => {
+  const fragment = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('{pwd}', '{name}', '{', '}', 'pwd', '$&', '$1', '$`', '$$', '\\'));
+  const value = fc.array(fragment).map(fragments => fragments.join(''));
+
+  fc.assert(fc.property(value, value, (name, num) => {
+    expect(renderTemplate('{pwd}#{name}{num}#', { pwd: '0042', name, num })).toBe(`0042#${name}${num}#`);
+  }), { seed: 20270104, numRuns: 500 });
 });

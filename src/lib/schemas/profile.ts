@@ -1,6 +1,7 @@
 import type { AttributeCodes } from '@/types/profile';
 import * as z from 'zod';
 import { BUILT_IN_PROFILES } from '@/lib/protocol/built-in-profiles';
+import { hasLiteralPassword } from '@/lib/protocol/redaction';
 import { COMMAND_ACTIONS, findTemplateError } from '@/lib/protocol/template-validation';
 import { cleanText } from '@/lib/protocol/text-normalization';
 import { MAX_MESSAGE_LENGTH } from '@/types/message';
@@ -12,9 +13,10 @@ export const MAX_PROFILE_NAME_LENGTH = 60;
 
 const templateSchema = z.string()
   .overwrite(cleanText)
-  .max(500, toMessage('profiles.errors.templateTooLong'))
+  .max(500, { error: toMessage('profiles.errors.templateTooLong'), abort: true })
   // A panel reads each line as a command, so a second line could hide the disarm text.
-  .refine(template => !template.includes('\n'), toMessage('profiles.errors.lineBreak'));
+  .refine(template => !template.includes('\n'), toMessage('profiles.errors.lineBreak'))
+  .refine(template => !hasLiteralPassword(template, []), toMessage('profiles.errors.literalPassword'));
 
 const templatesSchema = z.record(z.enum(COMMAND_ACTIONS), templateSchema).superRefine((templates, context) => {
   for (const action of COMMAND_ACTIONS) {

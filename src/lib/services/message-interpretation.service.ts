@@ -17,6 +17,8 @@ export type RedactedMessage = {
   redactedText: string;
   source: MessageSource;
   at: number;
+  /** The command that an earlier reading of this text settled. It stays a candidate after its window. */
+  reopenedCommand?: Command;
 };
 
 export type Interpretation = {
@@ -37,6 +39,11 @@ function isHomeExpected(database: Database, panel: Panel, at: number): boolean {
   return isInConfirmationWindow(command, at) || findOutstandingCommand(database, panel, 'arm') !== null;
 }
 
+function listAnswerableCommands(database: Database, { panelId, at, reopenedCommand }: RedactedMessage): Command[] {
+  const openCommands = listOpenCommands(database, panelId).filter(command => command.createdAt <= at);
+  return reopenedCommand ? [...openCommands, reopenedCommand] : openCommands;
+}
+
 function findSensorName(message: ParsedMessage, zones: Zone[], text: string): string | null {
   if (message.zoneCode !== null) {
     return zones.find(zone => zone.code === message.zoneCode)?.name || null;
@@ -49,10 +56,11 @@ function findCardLabel(database: Database, panelId: string, rfidSlot: number): s
 }
 
 /** Works out the event that a text would create and the command that it would answer. Writes nothing. */
-export function interpretMessage(database: Database, { panelId, redactedText, source, at }: RedactedMessage): Interpretation {
+export function interpretMessage(database: Database, redactedMessage: RedactedMessage): Interpretation {
+  const { panelId, redactedText, source, at } = redactedMessage;
   const panel = getPanel(database, panelId);
   const zones = listZones(database, panelId);
-  const openCommands = listOpenCommands(database, panelId).filter(command => command.createdAt <= at);
+  const openCommands = listAnswerableCommands(database, redactedMessage);
 
   const parsedMessage = parseMessage(redactedText, { profile: getProfile(database, panel.profileId), panelName: panel.name, zones });
   const message = resolveAmbiguities(parsedMessage, { isHomeExpected: isHomeExpected(database, panel, at), openCommands });

@@ -123,7 +123,7 @@ describe('passwords', () => {
   });
 
   it('masks the password of another panel', async () => {
-    await addTestPanel(fixture.dependencies, { password: '987654' });
+    await addTestPanel(fixture.dependencies, { simNumber: '+447700900124', password: '987654' });
 
     const { event } = await fixture.pasteText('Code 987654');
 

@@ -82,13 +82,18 @@ export async function ingestConfirmation(dependencies: AppDependencies, input: I
   }
 }
 
+/** Makes a settled command wait for a reply again, unless its window is over. The caller owns the transaction. */
+export function reopenCommand(database: Database, command: Command): void {
+  transitionCommand(database, command, { state: 'sent', failureReason: null, confirmedAt: null });
+  expireCommands(database);
+}
+
 export function undoIngestion({ database }: AppDependencies, { event, answeredCommand, previousStates }: Ingestion): void {
   database.transaction((transaction) => {
     restoreStatesBackedBy(transaction, event, previousStates);
     removeEvent(transaction, event);
     if (answeredCommand) {
-      transitionCommand(transaction, answeredCommand, { state: 'sent', failureReason: null, confirmedAt: null });
-      expireCommands(transaction);
+      reopenCommand(transaction, answeredCommand);
     }
   });
 }

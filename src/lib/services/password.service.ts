@@ -40,14 +40,18 @@ function redactPhrases(phrases: TaughtPhrase[], passwords: (string | null)[]): T
   return phrases.map(phrase => ({ ...phrase, text: redactPasswords(phrase.text, passwords) }));
 }
 
+export function assertTemplatesHaveNoPassword({ name, templates }: Pick<CommandProfile, 'name' | 'templates'>, passwords: (string | null)[]): void {
+  const action = COMMAND_ACTIONS.find(candidate => hasLiteralPassword(templates[candidate], passwords));
+  if (action) {
+    const messageValues = { name, action: t(`commands.actions.${action}`) };
+    throw new UserFacingError('profiles.errors.profileHasPassword', `Template for action ${action} contains a password`, messageValues);
+  }
+}
+
 /** Masks the passwords in the taught phrases of `profile`. Throws a UserFacingError if a template contains one. */
 export async function redactProfile<T extends Omit<CommandProfile, 'id'>>(dependencies: AppDependencies, profile: T): Promise<T> {
   const passwords = await listPasswords(dependencies);
-  const action = COMMAND_ACTIONS.find(candidate => hasLiteralPassword(profile.templates[candidate], passwords));
-  if (action) {
-    const messageValues = { name: profile.name, action: t(`commands.actions.${action}`) };
-    throw new UserFacingError('profiles.errors.profileHasPassword', `Template for action ${action} contains a password`, messageValues);
-  }
+  assertTemplatesHaveNoPassword(profile, passwords);
   return { ...profile, taughtPhrases: redactPhrases(profile.taughtPhrases, passwords) };
 }
 

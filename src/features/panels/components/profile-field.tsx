@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/ui';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { describeArmText, describeProfileOrigin, getProfileName } from '@/lib/i18n/describe-profile';
 import { listProfiles } from '@/lib/services/profile-query.service';
 
 type ProfileFieldProps = {
@@ -11,7 +12,10 @@ type ProfileFieldProps = {
 
 export function ProfileField({ profileId, onChange }: ProfileFieldProps): ReactNode {
   const { t } = useTranslation();
-  const options = useDatabaseQuery(['profiles'], listProfiles).map(profile => ({ value: profile.id, title: profile.name }));
+  const profiles = useDatabaseQuery(['profiles'], listProfiles);
+  const options = profiles.map(profile => ({ value: profile.id, title: getProfileName(profile, t), subtitle: describeProfileOrigin(profile, t) }));
+  const selectedProfile = profiles.find(profile => profile.id === profileId);
+  const hint = selectedProfile && `${describeArmText(selectedProfile, t)}\n${describeProfileOrigin(selectedProfile, t)}`;
 
-  return <SelectField label={t('panels.profile')} options={options} value={profileId} onChange={onChange} />;
+  return <SelectField label={t('panels.profile')} hint={hint} options={options} value={profileId} onChange={onChange} />;
 }
