@@ -74,6 +74,15 @@ describe('the Automatic replies screen', () => {
     expect(screen.getByText(/nothing was saved/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Accept texts by link' })).not.toBeChecked();
   });
+
+  it('offers Retry when secure storage cannot be read', async () => {
+    const getSecret = jest.spyOn(dependencies.secretStore, 'getSecret').mockRejectedValue(new Error('Keychain is unavailable'));
+    await setSwitch('Accept texts by link', true);
+    getSecret.mockRestore();
+    await pressButton('Retry');
+
+    expect(screen.getByRole('button', { name: 'Copy link' })).toBeOnTheScreen();
+  });
 });
 
 describe('opening a link', () => {

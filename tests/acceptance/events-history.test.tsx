@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, fillField, flushUpdates, launchApp, openTab, pressButton, pressElement } from '../support/app-driver';
 import { DAY_MS, HOUR_MS, MINUTE_MS, START_TIME } from '../support/clock';
 import { createPanelFixture } from '../support/panel-fixture';
+import { listRendersOutside } from '../support/render-tracking';
 
 let fixture;
 
@@ -88,12 +89,10 @@ describe('a history of several days', () => {
     expect(getQuotedTexts()).toHaveLength(4);
   });
 
-  it('does not render the screen again on a keystroke in the search field', async () => {
+  it('renders only the search field on a keystroke', async () => {
     await pressButton('Search');
-    const previousProps = screen.getByText('All types').props;
-    await fillField('Search the history', 'p');
 
-    expect(screen.getByText('All types').props).toBe(previousProps);
+    expect(await listRendersOutside(element => element.type.name === 'SearchField', () => fillField('Search the history', 'p'))).toEqual([]);
   });
 
   it('exports only the filtered events', async () => {

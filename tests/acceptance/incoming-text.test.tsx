@@ -88,6 +88,16 @@ describe('the queue', () => {
     expect(fixture.readEvents()[0].at).toBeLessThan(START_TIME + MINUTE_MS);
   });
 
+  it('confirms a command with a reply that arrived before the answer "Sent"', async () => {
+    await launchApp(dependencies);
+    await pressButton('Home Arm');
+    await deliverText('share', 'System armed');
+    await pressButton('Sent');
+    await pressButton('Add to history');
+
+    expect(fixture.readCommands()).toMatchObject([{ action: 'home', state: 'confirmed' }]);
+  });
+
   it('holds a text until a panel exists', async () => {
     dependencies = await createTestDependencies();
     await launchApp(dependencies);

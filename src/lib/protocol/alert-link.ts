@@ -1,3 +1,4 @@
+import { encodeHex } from '@/lib/camera/byte-encoding';
 import { PASSWORD_MASK } from './redaction';
 
 export type AlertLink = {
@@ -15,7 +16,7 @@ const TOKEN_PARAMETER_PATTERN = /[?&]token=([^&]*)/;
 const TEXT_PARAMETER_PATTERN = /[?&]text=(.*)/s;
 
 export function formatLinkToken(randomBytes: Uint8Array): string {
-  return TOKEN_PREFIX + Array.from(randomBytes, byte => byte.toString(16).padStart(2, '0')).join('');
+  return TOKEN_PREFIX + encodeHex(randomBytes);
 }
 
 export function redactLinkTokens(text: string): string {

@@ -1,14 +1,12 @@
+import { createTestDependencies } from '@@/tests/support/test-dependencies';
 import { drizzle } from 'drizzle-orm/sql-js';
-import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
-import { prepareDatabase } from '@/lib/database/prepare-database';
 import { listHistoryEntries } from './history-query.service';
 
 /** Returns the steps of the query plan for a later page of `filter`. */
 async function explainQuery(filter) {
-  const connection = new (await initSqlJs()).Database();
+  const { connection } = await createTestDependencies();
   const logQuery = jest.fn();
   const database = drizzle(connection, { logger: { logQuery } });
-  await prepareDatabase(database);
 
   listHistoryEntries(database, { panelId: 'panel', kind: 'event', ...filter }, { cursor: { at: 1, sequence: 1 }, limit: 25 });
   const [query, parameters] = logQuery.mock.lastCall;

@@ -15,7 +15,9 @@ export function ReviewForm({ review }: { review: MessageReview }): ReactNode {
   const edits = useMessageReviewStore(state => state.edits);
   const { text, source, at, panelId } = { ...review, ...edits };
   const panel = panels.length === 1 ? panels[0] : panels.find(({ id }) => id === panelId);
-  const { preview, textError, timeError } = useMessagePreview(panel ? { panelId: panel.id, text, source, at } : null);
+  // A closed sheet stays mounted for its exit animation, and would flag the added text as a duplicate.
+  const isOpen = useMessageReviewStore(state => state.queue[0] === review);
+  const { preview, textError, timeError } = useMessagePreview(panel && isOpen ? { panelId: panel.id, text, source, at } : null);
 
   return (
     <>

@@ -17,7 +17,7 @@ function assignErrorToField(error: unknown): PreviewResult {
   return isTimeError ? { timeError: describeError(error) } : { textError: describeError(error) };
 }
 
-/** `message` is null until the user has chosen a panel. The previous result stays until the next one is ready. */
+/** The previous result stays until the next one is ready, and while `message` is null. */
 export function useMessagePreview(message: IncomingMessage | null): PreviewResult {
   const dependencies = useDependencies();
   const { data } = useQuery<PreviewResult>({
