@@ -7,6 +7,7 @@ import { t } from 'i18next';
 import { hasSplitCommand } from '@/lib/protocol/setup-messages';
 import { findDraft, findLastDraftedCommand } from '@/lib/services/command-state.service';
 import { planSync, requeueRecords, sendSetupMessage } from '@/lib/services/sync.service';
+import { runWhenUnlocked } from '@/stores/app-lock-store';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { useMessageReviewStore } from '@/stores/message-review-store';
 import { useComposerMutation } from './use-composer-mutation';
@@ -66,6 +67,8 @@ export function useSendChanges(): ChangeSender {
       return;
     }
     for (const plannedMessage of messages) {
+      // An automatic reply can answer a draft while the app is locked, and the composer shows the password.
+      await new Promise<void>(resolve => runWhenUnlocked(resolve));
       await sendMessage({ panelId: scope.panelId, plannedMessage });
       await waitForAnswer(queryClient, database);
       if (!canContinueSync(database)) {

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getPanelPasswordKey } from '@/lib/services/secret.service';
+import { lockApp } from '@/stores/app-lock-store';
 import { createFakeSmsComposer } from '../../dev/fakes/fake-sms-composer';
 import { advanceTime, fillField, launchApp, openTab, pressButton } from '../support/app-driver';
 import { MINUTE_MS } from '../support/clock';
@@ -63,6 +64,15 @@ describe('13 alert numbers', () => {
     await pressButton('Sent, paste reply');
 
     expect(fixture.readSentTexts()).toHaveLength(1);
+  });
+
+  it('opens no further composer while the app is locked', async () => {
+    await startSync();
+    act(lockApp);
+    await fixture.pasteText('Numbers saved');
+    await advanceTime(MINUTE_MS);
+
+    expect(fixture.readCommands()).toMatchObject([{ state: 'confirmed' }]);
   });
 
   it('resumes after a restart in the second composer', async () => {

@@ -27,14 +27,14 @@ export async function createSyncFixture({ password = '1234' } = {}) {
   const readSentTexts = () => dependencies.smsComposer.messages.map(message => message.text);
   const addNumber = (number, kinds = ['sms']) => addAlertNumber(dependencies, { panelId, number, kinds });
 
-  async function composeNextMessage() {
+  async function composeMessageAt(planIndex) {
     const { messages } = await readPlan();
-    await sendSetupMessage(dependencies, { panelId, plannedMessage: messages[0] });
+    await sendSetupMessage(dependencies, { panelId, plannedMessage: messages.at(planIndex) });
   }
 
   /** Sends one message, answers "Sent" and returns the simulator's reply. */
-  async function sendNextMessage() {
-    await composeNextMessage();
+  async function sendMessageAt(planIndex) {
+    await composeMessageAt(planIndex);
     markDraftSent(dependencies);
     return simulator.receiveSms(readSentTexts().at(-1));
   }
@@ -43,7 +43,7 @@ export async function createSyncFixture({ password = '1234' } = {}) {
     const { messages } = await readPlan();
     const replies = [];
     while (replies.length < messages.length) {
-      replies.push(await sendNextMessage());
+      replies.push(await sendMessageAt(0));
     }
     return replies;
   }
@@ -54,9 +54,10 @@ export async function createSyncFixture({ password = '1234' } = {}) {
     readPlan,
     readSentTexts,
     addNumber,
-    composeNextMessage,
-    sendNextMessage,
+    sendMessageAt,
     sendAllMessages,
+    composeNextMessage: () => composeMessageAt(0),
+    sendNextMessage: () => sendMessageAt(0),
     /** Sends every change and pastes the simulator's replies. */
     async syncChanges() {
       for (const reply of await sendAllMessages()) {

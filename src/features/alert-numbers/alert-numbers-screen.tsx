@@ -6,7 +6,8 @@ import type { SyncScope } from '@/lib/services/sync.service';
 import type { AlertNumberKind } from '@/types/setup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SyncBadge } from '@/components/base/setup/sync-badge';
+import { describeSyncStatus } from '@/components/base/setup/record-status';
+import { StatusRow } from '@/components/base/setup/status-row';
 import { SyncButton } from '@/components/base/setup/sync-button';
 import { SyncNotices } from '@/components/base/setup/sync-notices';
 import { ScrollScreen } from '@/components/layout/screen';
@@ -38,12 +39,12 @@ function NumberList({ kind, alertNumbers, onEdit }: NumberListProps): ReactNode 
     <Section title={t(`alertNumbers.lists.${kind}`)} footnote={t(`alertNumbers.footnotes.${kind}`)}>
       <ListGroup>
         {alertNumbers.map(alertNumber => (
-          <ListRow
+          <StatusRow
             key={alertNumber.id}
             {...KIND_ICONS[kind]}
             title={alertNumber.number}
             subtitle={t(`alertNumbers.slots.${kind}`, { position: alertNumber.position })}
-            trailing={<SyncBadge syncStatus={alertNumber.syncStatus} />}
+            status={describeSyncStatus(alertNumber.syncStatus, t)}
             onPress={() => onEdit({ kind, alertNumber })}
           />
         ))}

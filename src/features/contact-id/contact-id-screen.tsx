@@ -4,12 +4,12 @@ import type { SyncScope } from '@/lib/services/sync.service';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SyncBadge } from '@/components/base/setup/sync-badge';
+import { describeSyncStatus } from '@/components/base/setup/record-status';
 import { SyncNotices } from '@/components/base/setup/sync-notices';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
-import { ListGroup, ListRow, NoticeCard, showNotice } from '@/components/ui';
+import { Badge, ListGroup, ListRow, NoticeCard, showNotice } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSendChanges } from '@/hooks/use-send-changes';
@@ -69,10 +69,16 @@ export function ContactIdScreen(): ReactNode {
           <form.AppField name="enabled">
             {field => <field.SwitchRow icon="headset" tone="info" title={t('contactId.enabled')} subtitle={getLocalOnlyHint('enabled')} />}
           </form.AppField>
-          {config && <ListRow icon="sync" title={t('contactId.savedSettings')} trailing={<SyncBadge syncStatus={config.syncStatus} />} />}
+          {config && <ListRow icon="sync" title={t('contactId.savedSettings')} trailing={<Badge {...describeSyncStatus(config.syncStatus, t)} />} />}
         </ListGroup>
         <form.AppField name="centreNumber">
-          {field => <field.TextField label={t('contactId.centreNumber')} hint={getLocalOnlyHint('num') ?? t('contactId.centreNumberHint')} keyboardType="phone-pad" />}
+          {field => (
+            <field.TextField
+              label={t('contactId.centreNumber')}
+              hint={getLocalOnlyHint('num') ?? t('contactId.centreNumberHint')}
+              keyboardType="phone-pad"
+            />
+          )}
         </form.AppField>
         <form.AppField name="account">
           {field => (
@@ -84,13 +90,24 @@ export function ContactIdScreen(): ReactNode {
                 autoCorrect={false}
               />
               {/a/i.test(field.state.value) && (
-                <NoticeCard icon="alert-outline" tone="warning" title={t('contactId.letterWarning.title')} subtitle={t('contactId.letterWarning.description')} />
+                <NoticeCard
+                  icon="alert-outline"
+                  tone="warning"
+                  title={t('contactId.letterWarning.title')}
+                  subtitle={t('contactId.letterWarning.description')}
+                />
               )}
             </>
           )}
         </form.AppField>
         <form.AppField name="cycleHours">
-          {field => <field.TextField label={t('contactId.cycleHours')} hint={getLocalOnlyHint('cycleHours') ?? t('contactId.cycleHoursHint')} keyboardType="number-pad" />}
+          {field => (
+            <field.TextField
+              label={t('contactId.cycleHours')}
+              hint={getLocalOnlyHint('cycleHours') ?? t('contactId.cycleHoursHint')}
+              keyboardType="number-pad"
+            />
+          )}
         </form.AppField>
         <EventCodeList />
       </ScrollScreen>

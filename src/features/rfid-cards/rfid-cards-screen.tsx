@@ -3,7 +3,8 @@ import type { RfidCard } from '@/lib/database/schema';
 import type { SyncScope } from '@/lib/services/sync.service';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SyncBadge } from '@/components/base/setup/sync-badge';
+import { describeSyncStatus } from '@/components/base/setup/record-status';
+import { StatusRow } from '@/components/base/setup/status-row';
 import { SyncButton } from '@/components/base/setup/sync-button';
 import { SyncNotices } from '@/components/base/setup/sync-notices';
 import { ScrollScreen } from '@/components/layout/screen';
@@ -28,12 +29,12 @@ function SlotRow({ slot, card, onPress }: SlotRowProps): ReactNode {
   }
 
   return (
-    <ListRow
+    <StatusRow
       icon="contactless-payment"
       tone="violet"
       title={card.label}
       subtitle={t(card.notify ? 'rfidCards.summaryWithNotice' : 'rfidCards.summary', { slot, zoneIndex: card.zoneIndex })}
-      trailing={<SyncBadge syncStatus={card.syncStatus} />}
+      status={describeSyncStatus(card.syncStatus, t)}
       onPress={onPress}
     />
   );

@@ -4,7 +4,8 @@ import type { SyncScope } from '@/lib/services/sync.service';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ARM_STATE_ICONS } from '@/components/base/arm-state-icons';
-import { SyncBadge } from '@/components/base/setup/sync-badge';
+import { describeSyncStatus } from '@/components/base/setup/record-status';
+import { StatusRow } from '@/components/base/setup/status-row';
 import { SyncButton } from '@/components/base/setup/sync-button';
 import { SyncNotices } from '@/components/base/setup/sync-notices';
 import { ScrollScreen } from '@/components/layout/screen';
@@ -27,12 +28,12 @@ function ScheduleRow({ schedule, onPress }: { schedule: Schedule; onPress: () =>
   const times = getScheduleTimes(schedule);
 
   return (
-    <ListRow
+    <StatusRow
       icon={ARM_STATE_ICONS[mode]}
       tone={enabled ? MODE_TONES[mode] : 'neutral'}
       title={getScheduleTitle(schedule)}
       subtitle={enabled ? times : `${t('schedules.disabled')} · ${times}`}
-      trailing={(enabled || mayBeOnPanel) && <SyncBadge syncStatus={syncStatus} />}
+      status={enabled || mayBeOnPanel ? describeSyncStatus(syncStatus, t) : undefined}
       onPress={onPress}
     />
   );

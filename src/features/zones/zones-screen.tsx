@@ -47,7 +47,7 @@ function ZoneSection({ title, zones, onZonePress }: ZoneSectionProps): ReactNode
             zone={zone}
             faultType={faults.find(fault => fault.zoneCode === zone.code)?.type}
             lastContactText={zone.lastSeenAt === null ? null : formatInstant(zone.lastSeenAt)}
-            showsSyncStatus={!panel.controlOnly}
+            isControlOnly={panel.controlOnly}
             onPress={onZonePress}
           />
         ))}

@@ -4,6 +4,7 @@ import type { CommandProfile } from '@/types/profile';
 import { SETUP_ACTIONS } from '@/types/command';
 import { isSlotRecord } from './setup-record';
 import { getTemplateValues } from './setup-text';
+import { fitsInOneSms } from './sms-length';
 import { splitIntoSmsGroups } from './sms-splitting';
 import { renderTemplate } from './template';
 
@@ -46,6 +47,9 @@ function groupRecords(records: SetupRecord[], context: RenderContext): SetupReco
 }
 
 function splitIntoParts(markedText: string, password: string): string[] {
+  if (fitsInOneSms(insertPassword(markedText, password))) {
+    return [markedText];
+  }
   const groups = splitIntoSmsGroups([...markedText], characters => insertPassword(characters.join(''), password));
   return groups.map(characters => characters.join(''));
 }

@@ -20,9 +20,12 @@ export function measureSms(text: string): SmsMeasurement {
 }
 
 export function fitsInOneSms(text: string): boolean {
-  // A text within the UCS-2 limit fits in either encoding, which saves the slower measurement.
+  // Measuring is slow, and the encoding matters only between the two limits.
   if (text.length <= ENCODINGS['UCS-2'].limit) {
     return true;
+  }
+  if (text.length > ENCODINGS['GSM-7'].limit) {
+    return false;
   }
   const { length, limit } = measureSms(text);
   return length <= limit;

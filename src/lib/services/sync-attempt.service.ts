@@ -2,6 +2,7 @@ import type { Database } from '@/lib/database/database';
 import type { Command } from '@/lib/database/schema';
 import type { SetupMessage } from '@/lib/protocol/setup-messages';
 import type { SetupRecord } from '@/lib/protocol/setup-record';
+import type { SyncState } from '@/lib/protocol/sync-attempt';
 import type { ParsedMessage } from '@/types/message';
 import type { SyncAttempt } from '@/types/setup';
 import { inArray } from 'drizzle-orm';
@@ -63,6 +64,13 @@ export function recordAcknowledgement(database: Database, command: Command, ackn
   }
 }
 
+/** A slot may be on the panel from its first sent command, even a failed one, until a clearing command is confirmed. */
+function storeDerivedState(database: Database, record: SetupRecord, state: SyncState): void {
+  const wasSent = state.syncStatus !== 'unsent' || Boolean(state.syncAttempt?.failureReason);
+  const isCleared = isInactiveSlot(record) && state.syncStatus === 'confirmed';
+  updateSyncState(database, record, isSlotRecord(record) && wasSent ? { ...state, mayBeOnPanel: !isCleared } : state);
+}
+
 /** Derives again the state of each record that depends on `changedCommand`. */
 export function refreshSyncStates(database: Database, changedCommand: Command): void {
   const records = listAttemptedRecords(database, changedCommand.panelId).filter(record => listCommandIds(record).includes(changedCommand.id));
@@ -71,8 +79,8 @@ export function refreshSyncStates(database: Database, changedCommand: Command): 
   for (const record of records) {
     const commandIds = listCommandIds(record);
     const state = deriveSyncState(record.syncAttempt, relatedCommands.filter(command => commandIds.includes(command.id)));
-    const hasReachedPanel = state.syncStatus !== 'unsent' || Boolean(state.syncAttempt?.failureReason);
-    const isCleared = isInactiveSlot(record) && state.syncStatus === 'confirmed';
-    updateSyncState(database, record, isSlotRecord(record) && hasReachedPanel ? { ...state, mayBeOnPanel: !isCleared } : state);
+    if (state.syncStatus !== record.syncStatus || record.syncAttempt.commandIds.includes(changedCommand.id)) {
+      storeDerivedState(database, record, state);
+    }
   }
 }

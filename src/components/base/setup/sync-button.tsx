@@ -12,7 +12,14 @@ export function SyncButton({ scope }: { scope: SyncScope }): ReactNode {
   const { canSendSms } = useSmsAvailability();
   const { sendChanges } = useSendChanges();
   const messageCount = useSyncPlan(scope)?.messages.length ?? 0;
-  const label = messageCount === 0 ? t('sync.nothingToSend') : t('sync.button', { count: messageCount });
+  const hasMessages = messageCount > 0;
 
-  return <Button variant={messageCount === 0 ? 'secondary' : 'primary'} label={label} disabled={messageCount === 0 || !canSendSms} onPress={() => sendChanges(scope)} />;
+  return (
+    <Button
+      variant={hasMessages ? 'primary' : 'secondary'}
+      label={hasMessages ? t('sync.button', { count: messageCount }) : t('sync.nothingToSend')}
+      disabled={!hasMessages || !canSendSms}
+      onPress={() => sendChanges(scope)}
+    />
+  );
 }

@@ -26,7 +26,14 @@ function DayChip({ day, isSelected, onPress }: DayChipProps): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Touchable role="checkbox" aria-label={t(`schedules.days.${day}`)} aria-checked={isSelected} hitSlop={4} className={dayChipStyles({ isSelected })} onPress={onPress}>
+    <Touchable
+      role="checkbox"
+      aria-label={t(`schedules.days.${day}`)}
+      aria-checked={isSelected}
+      hitSlop={4}
+      className={dayChipStyles({ isSelected })}
+      onPress={onPress}
+    >
       <Text variant="label" color={isSelected ? 'inverse' : 'default'} maxFontSizeMultiplier={1.1}>{t(`schedules.shortDays.${day}`)}</Text>
     </Touchable>
   );

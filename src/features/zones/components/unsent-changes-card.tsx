@@ -20,7 +20,15 @@ export function UnsentChangesCard({ scope }: { scope: SyncScope }): ReactNode {
         tone="warning"
         title={t('sync.changeCount', { count: listRecordsOfMessages(messages).length })}
         subtitle={t('sync.messageCount', { count: messages.length })}
-        trailing={<Button size="compact" label={t('sync.send')} accessibilityLabel={t('sync.title')} disabled={!canSendSms} onPress={() => sendChanges(scope)} />}
+        trailing={(
+          <Button
+            size="compact"
+            label={t('sync.send')}
+            accessibilityLabel={t('sync.title')}
+            disabled={!canSendSms}
+            onPress={() => sendChanges(scope)}
+          />
+        )}
       />
     </Card>
   );

@@ -13,7 +13,7 @@ export function ZoneDetailsSheet({ zone, onClose }: { zone: Zone; onClose: () =>
   const { t } = useTranslation();
   const { formatInstant } = useTimeFormat();
   const formatSwitch = (isOn: boolean): string => t(isOn ? 'common.on' : 'common.off');
-  const title = zone.name === '' ? t('zones.zone', { code: zone.code }) : `${zone.code} · ${zone.name}`;
+  const title = `${zone.code} · ${zone.name || t('zones.notSetUp')}`;
 
   return (
     <Sheet title={title} description={t('zones.readOnly')} onClose={onClose}>

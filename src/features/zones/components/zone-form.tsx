@@ -77,7 +77,7 @@ export function ZoneForm({ zone, hasNextZone, header, children, onSubmit }: Zone
   }));
   const footer = (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2">
         <View className="grow"><form.SubmitButton variant="secondary" label={t('common.save')} meta="close" /></View>
         {hasNextZone && <View className="shrink grow"><form.SubmitButton variant="secondary" label={t('zones.saveAndNext')} meta="next" /></View>}
       </View>

@@ -1,27 +1,26 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import type { RecordStatus } from '@/components/base/setup/record-status';
 import type { IconName, Tone } from '@/components/ui';
 import type { Zone } from '@/lib/database/schema';
 import type { FaultType } from '@/types/event';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SYNC_STATUS_TONES } from '@/components/base/setup/sync-status-tones';
-import { Badge, ListRow } from '@/components/ui';
+import { describeSyncStatus } from '@/components/base/setup/record-status';
+import { StatusRow } from '@/components/base/setup/status-row';
 import { SENSOR_ICONS } from '../sensor-types';
 
 type ZoneRowProps = {
   zone: Zone;
   faultType: FaultType | undefined;
   lastContactText: string | null;
-  showsSyncStatus: boolean;
+  isControlOnly: boolean;
   onPress: (zoneCode: string) => void;
 };
 
-type ZoneStatus = { label: string; tone: Tone };
-
 /** Most urgent first. */
-function listStatuses({ zone, faultType, showsSyncStatus }: ZoneRowProps, t: TFunction): ZoneStatus[] {
-  const statuses: ZoneStatus[] = [];
+function listStatuses({ zone, faultType, isControlOnly }: ZoneRowProps, t: TFunction): RecordStatus[] {
+  const statuses: RecordStatus[] = [];
   if (faultType) {
     statuses.push({ label: t(`faults.badges.${faultType}`), tone: 'danger' });
   }
@@ -31,15 +30,15 @@ function listStatuses({ zone, faultType, showsSyncStatus }: ZoneRowProps, t: TFu
   if (zone.doorState !== 'unknown') {
     statuses.push({ label: t(`zones.doorStates.${zone.doorState}`), tone: zone.doorState === 'open' ? 'warning' : 'positive' });
   }
-  if (showsSyncStatus && zone.name !== '') {
-    statuses.push({ label: t(`sync.statuses.${zone.syncStatus}`), tone: SYNC_STATUS_TONES[zone.syncStatus] });
+  if (!isControlOnly && zone.name !== '') {
+    statuses.push(describeSyncStatus(zone.syncStatus, t));
   }
   return statuses;
 }
 
-function getZoneIcon(zone: Zone): { icon: IconName; tone: Tone } {
+function getZoneIcon({ zone, isControlOnly }: ZoneRowProps): { icon: IconName; tone: Tone } {
   if (zone.name === '') {
-    return { icon: 'plus', tone: 'neutral' };
+    return { icon: isControlOnly ? 'minus' : 'plus', tone: 'neutral' };
   }
   return zone.doorState === 'open' ? { icon: 'door-open', tone: 'info' } : SENSOR_ICONS[zone.sensorType];
 }
@@ -53,11 +52,11 @@ export const ZoneRow = memo((props: ZoneRowProps): ReactNode => {
   const summary = [...identity, ...otherStatuses.map(status => status.label)].join(' · ');
 
   return (
-    <ListRow
-      {...getZoneIcon(zone)}
+    <StatusRow
+      {...getZoneIcon(props)}
       title={zone.name || zone.code}
       subtitle={lastContactText === null ? summary : `${summary}\n${t('zones.lastContact')} · ${lastContactText}`}
-      trailing={mainStatus && <Badge {...mainStatus} />}
+      status={mainStatus}
       onPress={() => onPress(zone.code)}
     />
   );
