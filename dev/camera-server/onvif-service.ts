@@ -29,7 +29,7 @@ function createSoapResponse(status: number, bodyXml: string): CameraResponse {
 function createFault(subcode: string): CameraResponse {
   return createSoapResponse(400, `<s:Fault>
     <s:Code><s:Value>s:Sender</s:Value><s:Subcode><s:Value>ter:${subcode}</s:Value></s:Subcode></s:Code>
-    <s:Reason><s:Text xml:lang="en">Request rejected</s:Text></s:Reason>
+    <s:Reason><s:Text xml:lang="en">${subcode}</s:Text></s:Reason>
   </s:Fault>`);
 }
 

@@ -28,13 +28,9 @@ export function decodeUrlComponent(text: string): string {
   }
 }
 
-/**
- * Parses an rtsp, http or https URL, or returns null. Users paste passwords with an unescaped `#`,
- * `/` or `?`, which the standard `URL` class would take for a part of the address.
- */
-export function parseCameraUrl(text: string): CameraUrl | null {
-  const match = text.length > MAX_URL_LENGTH ? null : URL_PATTERN.exec(text);
-  const [, scheme, username = '', password = '', host, port = '', path = ''] = match ?? [];
+/** Users paste passwords with an unescaped `#`, `/` or `?`, which the standard `URL` class would take for a part of the address. */
+function matchUrl(text: string): CameraUrl | null {
+  const [, scheme, username = '', password = '', host, port = '', path = ''] = URL_PATTERN.exec(text) ?? [];
   if (scheme === undefined || host === undefined || Number(port) > MAX_PORT) {
     return null;
   }
@@ -48,9 +44,14 @@ export function parseCameraUrl(text: string): CameraUrl | null {
   };
 }
 
-/** For a `text` that the camera schema has validated. The error omits `text`, which can contain a password. */
+/** Returns null unless `text` is an rtsp, http or https URL of at most MAX_URL_LENGTH characters. */
+export function parseCameraUrl(text: string): CameraUrl | null {
+  return text.length > MAX_URL_LENGTH ? null : matchUrl(text);
+}
+
+/** For a validated `text`, which placeholders or credentials may have lengthened since. */
 export function parseValidCameraUrl(text: string): CameraUrl {
-  const url = parseCameraUrl(text);
+  const url = matchUrl(text);
   if (!url) {
     throw new Error('text must be a valid rtsp, http or https URL');
   }

@@ -7,7 +7,7 @@ export type Login = {
 };
 
 /** `scheme` and the parameter names are in lower case. */
-export type Challenge = {
+type Challenge = {
   scheme: string;
   parameters: Record<string, string>;
 };

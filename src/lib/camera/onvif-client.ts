@@ -13,7 +13,7 @@ export type OnvifEndpoint = {
   port: number;
 };
 
-export type OnvifCamera = CameraUrls & { modelName: string | null };
+type OnvifCamera = CameraUrls & { modelName: string | null };
 
 type OnvifSession = {
   dependencies: HttpDependencies;

@@ -6,6 +6,7 @@ import { decodeUrlComponent, formatCameraUrl, parseValidCameraUrl } from './came
 export type CameraCredentials = {
   username: string;
   password: string;
+  /** Stays URL-encoded as it was pasted, because cameras compare it without decoding. */
   token: string;
 };
 
@@ -19,7 +20,7 @@ type CredentialExtraction = {
   hasConflict: boolean;
 };
 
-export type SeparatedCamera = CredentialExtraction & {
+type SeparatedCamera = CredentialExtraction & {
   /** Safe to store and export. The URLs have no userinfo, and placeholders for the other credentials. */
   details: CameraUrls & { requiresLogin: boolean };
 };
@@ -36,8 +37,10 @@ const PARAMETER_NAME_PATTERNS: Record<CredentialName, RegExp> = {
   token: /[/?&;](?:(?:access|auth)?[_-]?token|(?:api|auth)?[_-]?key|auth|secret)=/,
 };
 const PATH_VALUE_END = /[&;/?]|_(?:password|channel)=|$/;
-const QUERY_VALUE_END = /&|$/;
+const QUERY_VALUE_END = /&|;\w+=|$/;
 const PLACEHOLDER_PATTERN = /\{(username|password|token)\}/g;
+/** A shorter password occurs in a path by chance, as "1" does in "/stream1". Correcting it would then change the path. */
+const MIN_OCCURRENCE_LENGTH = 4;
 
 /** Matches `text` with any of its characters percent-encoded. */
 function createOccurrencePattern(text: string): string {
@@ -66,7 +69,7 @@ function replaceParameters(extraction: CredentialExtraction, path: string, name:
     // Some cameras advertise a URL with a hash of the password, which is stored as the token.
     const isPasswordHash = name === 'password' && !['', decodeUrlComponent(value)].includes(extraction.credentials.password);
     const storedName = isPasswordHash ? 'token' : name;
-    recordCredential(extraction, storedName, decodeUrlComponent(value));
+    recordCredential(extraction, storedName, storedName === 'token' ? value : decodeUrlComponent(value));
     return `${prefix}{${storedName}}`;
   }
 
@@ -80,7 +83,7 @@ function replaceParameters(extraction: CredentialExtraction, path: string, name:
 }
 
 function replacePasswordOccurrences(path: string, password: string): string {
-  if (password === '') {
+  if (password.length < MIN_OCCURRENCE_LENGTH) {
     return path;
   }
   // The first alternative skips replaced parameters, which contain a password such as "pass".
@@ -124,7 +127,7 @@ export function separateCredentials({ streamUrl, snapshotUrl }: CameraUrls, know
 export function renderUrlTemplate(urlTemplate: string, credentials: CameraCredentials): string {
   const url = parseValidCameraUrl(urlTemplate);
   const path = url.path
-    .replace(PLACEHOLDER_PATTERN, (_, name: CredentialName) => encodeURIComponent(credentials[name]))
+    .replace(PLACEHOLDER_PATTERN, (_, name: CredentialName) => name === 'token' ? credentials.token : encodeURIComponent(credentials[name]))
     .replace(/[^\w\-.~:/?@!$&'()*+,;=%]|%(?![\da-f]{2})/giu, character => encodeURIComponent(character));
   return formatCameraUrl({ ...url, path });
 }

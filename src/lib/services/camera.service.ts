@@ -1,5 +1,4 @@
 import type { CameraCredentials } from '@/lib/camera/url-credentials';
-import type { Database } from '@/lib/database/database';
 import type { Camera } from '@/lib/database/schema';
 import type { AppDependencies } from '@/lib/dependencies';
 import type { CameraInput } from '@/lib/schemas/camera';
@@ -9,7 +8,7 @@ import { NO_CREDENTIALS, separateCredentials } from '@/lib/camera/url-credential
 import { createId } from '@/lib/database/create-id';
 import { cameras } from '@/lib/database/schema';
 import { cameraLoginSchema, cameraSchema } from '@/lib/schemas/camera';
-import { assertSetupIsAllowed } from './access.service';
+import { assertSetupIsAllowed, authenticateIfAnyPanelIsControlOnly } from './access.service';
 import { createCredentialChanges, findCameraCredentials } from './camera-credentials.service';
 import { getCamera } from './camera-query.service';
 import { deleteSnapshotFiles } from './camera-snapshot.service';
@@ -21,27 +20,30 @@ type CameraReference = {
   panelId: string;
 };
 
-function getEditableCamera(database: Database, { cameraId, panelId }: CameraReference): Camera {
-  const camera = getCamera(database, cameraId);
-  assertSetupIsAllowed(database, panelId);
-  if (camera.panelId !== null) {
-    assertSetupIsAllowed(database, camera.panelId);
+/** Null in `panelIds` stands for a shared camera, which every control-only panel shows too. */
+async function authorizeChange(dependencies: AppDependencies, panelIds: (string | null)[]): Promise<void> {
+  panelIds.filter(panelId => panelId !== null).forEach(panelId => assertSetupIsAllowed(dependencies.database, panelId));
+  if (panelIds.includes(null)) {
+    await authenticateIfAnyPanelIsControlOnly(dependencies);
   }
-  return camera;
 }
 
-export async function createCamera({ database, secretStore }: AppDependencies, input: CameraInput & { panelId: string }): Promise<Camera> {
-  assertSetupIsAllowed(database, input.panelId);
+export async function createCamera(dependencies: AppDependencies, input: CameraInput & { panelId: string }): Promise<Camera> {
+  const { database, secretStore } = dependencies;
   const { details, credentials, isShared } = cameraSchema.parse(input);
-
   const row = { ...details, id: createId(), panelId: isShared ? null : input.panelId, createdAt: Date.now() };
+  await authorizeChange(dependencies, [input.panelId, row.panelId]);
+
   return commitWithSecrets(secretStore, createCredentialChanges(row.id, credentials), () => database.insert(cameras).values(row).returning().get());
 }
 
 /** An empty user name or password keeps the stored one, unless the host changed: a login is never sent to another host. */
-export async function updateCamera({ database, secretStore }: AppDependencies, input: CameraInput & CameraReference): Promise<void> {
-  const camera = getEditableCamera(database, input);
+export async function updateCamera(dependencies: AppDependencies, input: CameraInput & CameraReference): Promise<void> {
+  const { database, secretStore } = dependencies;
+  const camera = getCamera(database, input.cameraId);
   const edited = cameraSchema.parse(input);
+  const panelId = edited.isShared ? null : camera.panelId ?? input.panelId;
+  await authorizeChange(dependencies, [input.panelId, camera.panelId, panelId]);
 
   const isSameHost = getUrlHost(edited.details.streamUrl) === getUrlHost(camera.streamUrl);
   const keptCredentials = (isSameHost ? await findCameraCredentials(secretStore, camera) : null) ?? NO_CREDENTIALS;
@@ -51,12 +53,7 @@ export async function updateCamera({ database, secretStore }: AppDependencies, i
     token: edited.credentials.token || keptCredentials.token,
   });
 
-  const changes = {
-    ...details,
-    name: edited.details.name,
-    panelId: edited.isShared ? null : input.panelId,
-    requiresLogin: details.requiresLogin || camera.requiresLogin,
-  };
+  const changes = { ...details, name: edited.details.name, panelId, requiresLogin: details.requiresLogin || camera.requiresLogin };
   await commitWithSecrets(secretStore, createCredentialChanges(camera.id, credentials), () => {
     database.update(cameras).set(changes).where(eq(cameras.id, camera.id)).run();
   });
@@ -76,7 +73,9 @@ export async function saveCameraLogin({ database, secretStore }: AppDependencies
 /** Images that the user saved to the gallery stay there. */
 export async function deleteCamera(dependencies: AppDependencies, reference: CameraReference): Promise<void> {
   const { database, secretStore } = dependencies;
-  const camera = getEditableCamera(database, reference);
+  const camera = getCamera(database, reference.cameraId);
+  await authorizeChange(dependencies, [reference.panelId, camera.panelId]);
+
   await commitWithSecrets(secretStore, createCredentialChanges(camera.id, NO_CREDENTIALS), () => {
     database.delete(cameras).where(eq(cameras.id, camera.id)).run();
   });
