@@ -99,6 +99,15 @@ describe('failures', () => {
     expect(screen.getByText(/^The file could not be read\./)).toBeOnTheScreen();
   });
 
+  it('reports that the secret store cannot be read after an import', async () => {
+    await chooseFile(SAMPLE_SETUP_TEXT);
+    dependencies.secretStore.getSecret = () => Promise.reject(new Error('Keychain is unavailable'));
+
+    await pressButton('Import');
+
+    expect(screen.getByText('The saved passwords could not be checked.')).toBeOnTheScreen();
+  });
+
   it('keeps the preview for another attempt when a write fails', async () => {
     failWrites(dependencies.database, 'INSERT', 'alertNumbers');
     await chooseFile(SAMPLE_SETUP_TEXT);

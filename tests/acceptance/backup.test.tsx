@@ -1,5 +1,6 @@
 import { cleanupAsync, screen } from '@testing-library/react-native';
 import { listPanels } from '@/lib/services/panel-query.service';
+import { TEST_CAMERA_LOGIN } from '../../dev/test-logins';
 import { fillField, launchApp, openTab, pressButton, pressElement } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';
 import { exportSetupData, importSetupText, SAMPLE_SETUP_TEXT } from '../support/setup-file-fixture';
@@ -96,5 +97,18 @@ describe('share with a household member', () => {
     const memberPhone = await importOnFreshInstall();
 
     expect(listPanels(memberPhone.database)).toMatchObject([{ name: 'Lake house', controlOnly: true, userSlot: 3 }]);
+  });
+
+  it('lets the member enter a camera login in control-only mode', async () => {
+    await pressButton('Share setup file');
+    await importOnFreshInstall();
+
+    await pressButton(/Driveway/);
+    await fillField('User name', TEST_CAMERA_LOGIN.username);
+    await fillField('Password', TEST_CAMERA_LOGIN.password);
+    await pressButton('Save login');
+
+    expect(screen.getByText('Setup imported')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Driveway/ })).not.toBeOnTheScreen();
   });
 });

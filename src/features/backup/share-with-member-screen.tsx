@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { USER_SLOT_OPTIONS } from '@/components/base/user-slot-options';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
@@ -8,10 +9,7 @@ import { useActivePanel } from '@/hooks/use-active-panel';
 import { useProfile } from '@/hooks/use-profile';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { exportSetupForMember } from '@/lib/services/setup-export.service';
-import { USER_SLOTS } from '@/types/panel';
 import { FileContents } from './components/file-contents';
-
-const USER_SLOT_OPTIONS = USER_SLOTS.map(slot => ({ value: slot, title: String(slot) }));
 
 export function ShareWithMemberScreen(): ReactNode {
   const { t } = useTranslation();

@@ -40,7 +40,7 @@ export function PanelPreviewCard({ filePanel, storedPanel, isReplaced, onChange 
       />
       <Text variant="caption" color="muted">{summarizeRecords(filePanel, t)}</Text>
       {storedPanel && (
-        <View className="gap-2 border-t border-divider pt-3">
+        <View className="gap-2 rounded-xl bg-background p-3">
           <Text variant="label">{t('backup.import.existing', { name: storedPanel.name })}</Text>
           <View role="radiogroup" aria-label={name} className="flex-row flex-wrap gap-2">
             <Chip

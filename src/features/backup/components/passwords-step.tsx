@@ -33,7 +33,7 @@ function MissingPasswordList({ panels, cameras }: MissingPasswords): ReactNode {
           tone="warning"
           title={camera.name}
           subtitle={t('backup.result.cameraLogin')}
-          onPress={() => navigation.navigate('CameraView', { cameraId: camera.id })}
+          onPress={() => navigation.navigate('CameraLogin', { cameraId: camera.id })}
         />
       ))}
       {panels.length === 0 && cameras.length === 0 && <ListRow icon="key-outline" tone="positive" title={t('backup.result.noneMissing')} />}
@@ -45,7 +45,7 @@ export function PasswordsStep(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dependencies = useDependencies();
-  const { data: missingPasswords } = useQuery({ queryKey: ['missing-passwords'], queryFn: () => listMissingPasswords(dependencies) });
+  const { data: missingPasswords, isError } = useQuery({ queryKey: ['missing-passwords'], queryFn: () => listMissingPasswords(dependencies) });
 
   return (
     <ScrollScreen
@@ -55,6 +55,7 @@ export function PasswordsStep(): ReactNode {
       <NoticeCard icon="check" tone="positive" title={t('backup.result.title')} subtitle={t('backup.result.description')} />
       <Section title={t('backup.result.passwords')} footnote={t('backup.result.passwordsNote')}>
         {missingPasswords && <MissingPasswordList {...missingPasswords} />}
+        {isError && <NoticeCard icon="alert-outline" tone="warning" title={t('backup.result.checkFailed')} />}
       </Section>
     </ScrollScreen>
   );
