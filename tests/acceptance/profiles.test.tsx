@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, launchApp, openTab, pressButton, pressElement } from '../support/app-driver';
+import { advanceTime, fillField, launchApp, openTab, pressButton, pressElement } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';
+import { listRendersOutside } from '../support/render-tracking';
 import { createTestDependencies, failWrites } from '../support/test-dependencies';
 
 let fixture;
@@ -58,6 +59,13 @@ describe('editor', () => {
     await fillField('Command text', '{pwd}0');
 
     expect(screen.getByRole('alert', { name: /same text as Disarm/ })).toBeOnTheScreen();
+  });
+
+  it('renders only the edited field on a keystroke', async () => {
+    await fillField('Command text', 'A');
+    await advanceTime(1000);
+
+    expect(await listRendersOutside(element => element.props.name === 'templates.away', () => fillField('Command text', 'AR'))).toEqual([]);
   });
 
   it('sends the saved template', async () => {

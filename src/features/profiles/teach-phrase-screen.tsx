@@ -19,7 +19,7 @@ export function TeachPhraseScreen(): ReactNode {
   const panel = useActivePanel();
   // Read once: saving replaces the event, and the screen is still visible while it closes.
   const [event] = useState(() => findEvent(database, eventId));
-  const header = <StackHeader title={t('events.teachPhrase')} subtitle={panel.name} />;
+  const header = <StackHeader title={t('profiles.teaching.title')} subtitle={panel.name} />;
 
   if (!event) {
     return (

@@ -1,3 +1,5 @@
+const COMBINING_MARK_PATTERN = /\p{M}/gu;
+
 /** Removes what copying adds to a text: invisible characters, compatibility forms, CR and outer spaces. */
 export function cleanText(text: string): string {
   return text
@@ -9,7 +11,8 @@ export function cleanText(text: string): string {
 
 /** Cleans `text` and removes its case and accents. Line breaks remain. */
 export function foldText(text: string): string {
-  return cleanText(text).toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+  // Normalisation sorts a run of combining marks in quadratic time, so they are also removed before it.
+  return cleanText(text.replace(COMBINING_MARK_PATTERN, '')).toLowerCase().normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
 }
 
 /** The form in which texts are compared: cleaned, in lower case, without accents, with single spaces. */

@@ -27,6 +27,10 @@ it('does not read the panel name as a mode', () => {
   expect(parseText('Holiday home armed', { panelName: 'Holiday home' }).armState).toBe('away');
 });
 
+it('reads an alarm that is followed by the panel name', () => {
+  expect(parseText('Alarm at Lake house, zone 3')).toMatchObject({ type: 'alarm', zoneCode: 'W3' });
+});
+
 it('does not let a panel named "Alarm" hide an alarm', () => {
   expect(parseText('Alarm W3 door open', { panelName: 'Alarm' }).type).toBe('alarm');
 });

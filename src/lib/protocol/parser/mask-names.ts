@@ -3,7 +3,7 @@ import type { Segment } from './phrase-trie';
 import type { Concept, Term } from './terms';
 import { createTrie, insertPath, replacePhrases } from './phrase-trie';
 import { createSensorTerm, tagTerms } from './tag-terms';
-import { ARM_KEYWORDS, hasConcept } from './terms';
+import { ARM_KEYWORDS, hasConcept, hasOnlyConcepts } from './terms';
 import { tokenizeText } from './tokenize-text';
 
 export type Names = {
@@ -71,7 +71,7 @@ function replaceNames(tokens: string[], names: Name[]): Segment[] {
 export function removeHeading(segments: Segment[], lexicon: Lexicon): Segment[] {
   const bodyIndex = segments.findIndex(segment => typeof segment === 'string' && HEADING_END_PATTERN.test(segment)) + 1;
   const headingTerms = tagTerms(segments.slice(0, bodyIndex), lexicon);
-  const isName = hasConcept(headingTerms, ['unknown']) && headingTerms.every(term => hasConcept([term], ['unknown', 'number', 'time']));
+  const isName = hasConcept(headingTerms, ['unknown']) && hasOnlyConcepts(headingTerms, ['unknown', 'number', 'time', 'date']);
   return isName ? segments.slice(bodyIndex) : segments;
 }
 

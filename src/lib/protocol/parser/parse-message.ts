@@ -12,7 +12,7 @@ import { findSlot, readSetupReference } from './read-references';
 import { splitClauses } from './split-clauses';
 import { tagTerms } from './tag-terms';
 import { findTaughtPhrase } from './taught-phrases';
-import { hasConcept } from './terms';
+import { hasOnlyConcepts } from './terms';
 import { tokenizeText } from './tokenize-text';
 
 export type ParserContext = Names & { profile: CommandProfile };
@@ -53,7 +53,7 @@ export function parseMessage(redactedText: string, context: ParserContext): Pars
 /** True for a text such as "OK", which a panel can send in reply to any command. */
 export function isBareAcknowledgement(redactedText: string): boolean {
   const terms = parseClauses(redactedText, { profile: DEFAULT_PROFILE, panelName: '', zones: [] }).flat();
-  return terms.length > 0 && terms.every(term => hasConcept([term], ['success', 'accepted', 'echo']));
+  return terms.length > 0 && hasOnlyConcepts(terms, ['success', 'accepted', 'echo']);
 }
 
 /** True if `message` can answer a setup command. Otherwise its `slot` is that of an RFID card that was used. */

@@ -1,7 +1,7 @@
 import { parseText } from '@@/tests/support/parse-text';
 
 describe.each([
-  ['alarm', ['Outdoor alarm', 'Water leak detected', 'Alarm on zone 2', 'Alarma de robo', 'Détection de fumée', 'Einbruchalarm']],
+  ['alarm', ['Outdoor alarm', 'Your home alarm has been activated', 'Water leak detected', 'Alarm on zone 2', 'Alarm W3 Back porch', 'Please note alarm in zone 3', 'Alarma de robo', 'Détection de fumée', 'Einbruchalarm']],
   ['tamper', ['Zone 1 tamper alarm', 'Case opened', 'Sabotaje', 'Autoprotection centrale']],
   ['powerFail', ['Mains lost', 'No power', 'Alarm!\nAC: off', 'Fallo de red', 'Coupure secteur', 'Netzausfall']],
   ['lowBattery', ['Panel low battery', 'Battery voltage low: 10.9V', 'Battery low please replace', 'Batería baja', 'Batterie faible', 'Akku fast leer']],

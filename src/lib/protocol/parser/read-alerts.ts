@@ -38,15 +38,19 @@ const SENSOR_MEANINGS: Partial<Record<PhraseMeaning, PhraseMeaning>> = {
 
 const PANEL_MEANINGS: PhraseMeaning[] = ['powerFail', 'powerRestore', 'lineCut', 'lineRestore'];
 
-/** Returns the part of `clause` that states facts: "Battery low" in "Battery low please replace". */
+function isZoneAlarm(term: Term): boolean {
+  return term.concept === 'triggered' && term.zoneCode !== undefined;
+}
+
+/** Returns the part of `clause` that states facts: "Battery low" in "Battery low please replace". An alarm in a zone always counts. */
 function selectAssertedTerms(clause: Clause): Term[] {
   if (hasConcept(clause, ['question', 'saved'])) {
     return [];
   }
   const hypotheticalIndex = clause.findIndex(term => term.concept === 'hypothetical');
-  const terms = hypotheticalIndex === -1 ? clause : clause.slice(0, hypotheticalIndex);
-  // In "the alarm will be armed", the word names the system.
-  return hasConcept(clause, ARM_KEYWORDS) ? terms.filter(term => term.concept !== 'alarm') : terms;
+  const terms = clause.filter((term, index) => hypotheticalIndex === -1 || index < hypotheticalIndex || isZoneAlarm(term));
+  // In "the alarm will be armed" and "alarm volume set to 2", the word reports no alarm.
+  return hasConcept(clause, [...ARM_KEYWORDS, 'changedTo']) ? terms.filter(term => term.concept !== 'alarm') : terms;
 }
 
 /** Returns the sensor that has a clause to itself, as in "Low battery⏎Zone 3". */

@@ -9,6 +9,9 @@ describe('reports', () => {
     'Elm Road 4: Arm',
     'Home: Armed by Olga',
     'Your home is armed',
+    'Ground floor armed',
+    'Armed - Anna',
+    'Zone 2 bypassed, area 1\nArea 1 armed',
     'Area B armed, no faults',
     'La alarma ha sido armada',
     'Votre alarme a été activée',
@@ -53,18 +56,18 @@ describe('reports', () => {
 
 describe.each([
   ['a negation', ['System isn’t armed', 'No longer armed', 'Armed: No', 'ARMED=0', 'Armed: No AC: OK', 'System not\narmed', 'Not disarmed', 'Sistema no armado', 'Le système n’est pas armé', 'Scharf: nein']],
-  ['a failure', ['Away armed unsuccessfully', 'Arm failed battery low', 'Could not be armed', 'Armed - cancelled', 'Armado fallido', 'Échec de l’armement']],
+  ['a failure', ['Away armed unsuccessfully', 'Arm failed battery low', 'Could not be armed', 'Armed - cancelled', 'Armed mode ended', 'Armado fallido', 'Échec de l’armement']],
   ['a question', ['System armed?', 'Is the system armed', '¿Sistema armado?', 'Ist die Anlage scharf']],
   ['a request', ['Please arm', 'Arm the system', 'Send 1 for armed', 'If you leave, arm', 'Bitte Anlage scharf schalten']],
   ['a future form', ['Armed in 30 seconds', 'System will stay armed', 'Arming', 'Armed, pending', 'El sistema será armado', 'Anlage wird scharf']],
   ['a condition', ['When armed, the LED is red', 'Si el sistema está armado']],
-  ['a conflict', ['Area 1 armed, area 2 disarmed', 'Area 1 armed\nArea 2 not armed', 'P1: Armed P2: Ready', 'Area 1 away armed; area 2 stay armed']],
+  ['a conflict', ['Area 1 armed, area 2 disarmed', 'Area 1 armed\nArea 2 not armed', 'P1: Armed P2: Ready', 'Area 1 armed, area 2 idle', 'Area 1 away armed; area 2 stay armed']],
   ['a menu or a log', ['1=Arm 0=Disarm', 'Commands:\nARM', 'Event log\n08:14 Armed']],
-  ['a setting', ['Arm 21:30 OK', 'Timer 2 saved\nArmed 22:00', 'Armed delay 20', 'Arm SMS: on', 'Auto arm enabled']],
-  ['an echoed command', ['•••• Arm', 'Arm command accepted']],
+  ['a setting', ['Arm 21:30 OK', 'Timer 2 saved\nArmed 22:00', 'Armed delay 20', 'Arm SMS: on', 'Auto arm enabled', 'Remote disarm: on', 'Night mode 22:00-06:00']],
+  ['an echoed command', ['•••• Arm', '*ARM#', 'Arm command accepted']],
   ['an uncertain mode', ['Home', 'Away', 'Armed\nStay', 'Home\narmed']],
   ['another subject', ['Zone 4 armed', 'Siren armed', 'Arm rest', 'Armed gang arrested']],
-  ['an unknown qualifier', ['System nearly armed']],
+  ['an unknown qualifier', ['System nearly armed', 'System armed faild', 'Armed mode exited']],
 ])('%s', (_, texts) => {
   it.each(texts)('has no arm state: %j', (text) => {
     expect(parseText(text).armState).toBeNull();

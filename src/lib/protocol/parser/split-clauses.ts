@@ -25,7 +25,8 @@ function splitAtBoundaries(terms: Term[]): Clause[] {
 
 function isDependent(clause: Clause): boolean {
   const isDuration = clause.length === 2 && hasSequence(clause, [['number'], ['timeUnit']]);
-  return isDuration || (clause.length === 1 && hasConcept(clause, DEPENDENT_CONCEPTS));
+  const isQualifier = clause.length === 1 && (hasConcept(clause, DEPENDENT_CONCEPTS) || clause[0]?.number === 0);
+  return isDuration || isQualifier;
 }
 
 /** Splits at line breaks and sentence punctuation. A question mark stays in the clause that it ends. */

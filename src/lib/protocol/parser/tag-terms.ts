@@ -9,9 +9,10 @@ const TOKEN_CONCEPTS: [RegExp, Concept][] = [
   [/^[:*]/, 'stopWord'],
   [/^\?/, 'question'],
   [/^¿/, 'hypothetical'],
-  [/^••/, 'echo'],
+  [/^(?:••|#)/, 'echo'],
   [/^•/, 'boundary'],
-  [/^\d/, 'time'],
+  [/^\d+[:h]/, 'time'],
+  [/^\d/, 'date'], // Or a decimal number, which is written alike.
 ];
 
 const ZONE_CODE_LETTERS: Partial<Record<Concept, string>> = { wirelessZonePrefix: 'W', wiredZonePrefix: 'H' };
@@ -47,6 +48,7 @@ function resolveSensor(term: Term, index: number, terms: Term[]): Term {
 export function tagTerms(segments: Segment[], lexicon: Lexicon): Term[] {
   return replacePhrases(segments, lexicon.phrases)
     .map(segment => typeof segment === 'string' ? tagToken(segment) : segment)
+    .map((term, index, terms) => term.concept === 'unknown' && terms[index - 1]?.concept === 'stopWord' ? { ...term, followsStopWord: true } : term)
     .filter(term => term.concept !== 'stopWord')
     .map(resolveSensor);
 }

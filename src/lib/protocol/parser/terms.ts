@@ -63,7 +63,7 @@ type Report
     | 'relayOn' | 'relayOff' | 'relay1On' | 'relay1Off' | 'rfidOn' | 'rfidOff'
     | 'irrelevant'; // A complete statement that changes nothing: "no faults".
 
-type Syntax = 'number' | 'time' | 'timeUnit' | 'boundary' | 'stopWord' | 'unknown';
+type Syntax = 'number' | 'time' | 'date' | 'timeUnit' | 'boundary' | 'stopWord' | 'unknown';
 
 export type Concept = ArmKeyword | ArmModifier | Subject | Condition | Qualifier | Reply | Report | Syntax;
 
@@ -74,6 +74,8 @@ export type Term = {
   zoneCode?: string;
   /** True also for a sensor whose zone is not known. */
   citesSensor?: boolean;
+  /** Set on an unknown word after a separator or a word such as "at". */
+  followsStopWord?: boolean;
 };
 
 export type Clause = Term[];
@@ -87,12 +89,17 @@ export type Vocabulary = Partial<Record<Concept, string[]>>;
 /** A term with a concept in `left`, directly followed by one in `right`, becomes one term with the concept `result`. */
 export type GrammarRule = [left: Concept[], right: Concept[], result: Concept];
 
-export const ARMED_KEYWORDS: Concept[] = ['armed', 'awayArmed', 'homeArmed', 'arm', 'awayArm', 'homeArm'];
-export const ARM_KEYWORDS: Concept[] = [...ARMED_KEYWORDS, 'disarmed', 'disarm'];
+export const ARM_PARTICIPLES: Concept[] = ['armed', 'awayArmed', 'homeArmed', 'disarmed'];
 export const ARM_VERBS: Concept[] = ['arm', 'awayArm', 'homeArm', 'disarm'];
+export const ARM_KEYWORDS = [...ARM_PARTICIPLES, ...ARM_VERBS];
+export const ARMED_KEYWORDS: Concept[] = ARM_KEYWORDS.filter(keyword => keyword !== 'disarmed' && keyword !== 'disarm');
 
 export function hasConcept(terms: Term[], concepts: Concept[]): boolean {
   return terms.some(term => concepts.includes(term.concept));
+}
+
+export function hasOnlyConcepts(terms: Term[], concepts: Concept[]): boolean {
+  return terms.every(term => concepts.includes(term.concept));
 }
 
 /** True if adjacent terms have one of the concepts of each element of `sequence`, in that order. */

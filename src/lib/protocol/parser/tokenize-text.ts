@@ -5,10 +5,11 @@ const SEPARATOR_PATTERN = /(?:[:=–—]|(?<=[ \t])-(?=\s))\s*/g;
 
 const TOKEN_PATTERN = new RegExp([
   String.raw`(?<!\d)[wh]\d{1,2}(?![\p{L}\d])`, // A zone code, but not "H2O"
-  String.raw`\d{1,2}h\d{2}`, // A French time
-  String.raw`\d+(?:[./-]\d+|:\d{2})*`, // A number, a date or a time
+  String.raw`\d{1,2}[:h]\d{2}(?:[:.]\d{2})?`, // A time
+  String.raw`\d+(?:[./-]\d+)*`, // A number or a date
   String.raw`\p{L}+`,
-  '•+',
+  '•+', // A masked password
+  String.raw`(?<=\p{L})#(?!\s*\d)`, // The end of a command, but not "zone#3"
   String.raw`[\n.,;!|?¿:*]`,
 ].join('|'), 'gu');
 

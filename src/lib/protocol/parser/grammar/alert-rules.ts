@@ -36,7 +36,7 @@ function createEquipmentRules({ subject, fault, recovery, faultConditions, recov
 /** "AC failed", "no power". Not for a sensor: "zone 3 failed" is a rejection, and "zone 3 fault" an open contact. */
 function createFailureRules({ subject, fault }: Equipment): GrammarRule[] {
   return [
-    [[subject], ['time', 'system'], subject],
+    [[subject], ['date', 'system'], subject],
     [[subject], ['failure', 'fault'], fault],
     [['fault', 'no', 'none'], [subject], fault],
   ];
@@ -68,7 +68,7 @@ export const ALERT_RULES: GrammarRule[] = [
   [['low', 'lowVoltage'], ['battery'], 'lowBattery'],
   [['battery', 'lowBattery'], ['lowVoltage'], 'lowBattery'],
   [['battery'], ['voltage'], 'battery'],
-  [['voltage'], ['battery'], 'battery'],
+  [['voltage', 'system'], ['battery'], 'battery'],
   [['lowBattery'], ['voltage'], 'lowBattery'],
   [['mains'], ['voltage', 'line'], 'mains'],
   [['voltage'], ['mains'], 'mains'],
@@ -95,7 +95,7 @@ export const ALERT_RULES: GrammarRule[] = [
   [['triggered'], ['batteryRestore'], 'batteryRestore'],
   [['triggered'], ['lost', 'sensorLost'], 'sensorLost'],
   [['alarm'], ['on'], 'alarmOn'],
-  [['alarmOn'], ['unknown', 'partition'], 'alarm'],
+  [['alarmOn'], ['unknown', 'number', 'date', 'partition', 'system', 'home'], 'alarm'],
   [ALARMS, [...HEALTHY, 'restored', 'cancelled', 'off', 'none', 'deactivated', 'enabled', 'disabled', 'set', 'ready'], 'irrelevant'],
   [['restored', 'cancelled'], ALARMS, 'irrelevant'],
   [['alarm'], ['setting'], 'setting'],

@@ -23,8 +23,8 @@ export const ARM_RULES: GrammarRule[] = [
   [['system', 'partition'], ['activated', 'set'], 'arm'],
   [['system', 'partition'], ['deactivated'], 'disarm'],
 
-  // The subject and the agent: "home alarm", "partition 2", "by user Anna"
-  [['home', 'premises', 'system', 'alarm'], ['system'], 'system'],
+  // The subject and the agent: "home system", "partition 2", "by user Anna"
+  [['home', 'premises', 'system'], ['system'], 'system'],
   [['partition'], ['status'], 'partition'],
   [['alarm'], ['status'], 'status'],
   [['alarm'], ['mode'], 'mode'],

@@ -11,7 +11,8 @@ export const GERMAN_VOCABULARY: Vocabulary = {
   disarm: ['unscharfschaltung|entschärfung', 'alarmanlage ausgeschaltet'],
   away: ['extern|abwesend|vollständig|komplett|gesamt'],
   stay: ['intern|interne|anwesend|teilweise|teil|nacht|außenhaut|aussenhaut|nachtmodus|heimmodus'],
-  premises: ['zuhause|haus', 'zu hause'],
+  home: ['zuhause', 'zu hause'],
+  premises: ['haus', 'zuhause :'],
   mode: ['modus'],
   status: ['zustand|systemstatus'],
 
