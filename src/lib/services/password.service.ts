@@ -48,13 +48,6 @@ export function assertTemplatesHaveNoPassword({ name, templates }: Pick<CommandP
   }
 }
 
-/** Masks the passwords in the taught phrases of `profile`. Throws a UserFacingError if a template contains one. */
-export async function redactProfile<T extends Omit<CommandProfile, 'id'>>(dependencies: AppDependencies, profile: T): Promise<T> {
-  const passwords = await listPasswords(dependencies);
-  assertTemplatesHaveNoPassword(profile, passwords);
-  return { ...profile, taughtPhrases: redactPhrases(profile.taughtPhrases, passwords) };
-}
-
 /** A panel may have reported `password` before the app knew it, as in "New password 5678". The caller owns the transaction. */
 export function redactPasswordFromHistory(database: Database, password: string): void {
   database
