@@ -1,4 +1,5 @@
-import { editSampleSetup } from '@@/tests/support/setup-file-fixture';
+import { editSampleSetup, SAMPLE_SETUP_TEXT } from '@@/tests/support/setup-file-fixture';
+import fc from 'fast-check';
 import { describeError } from '@/lib/i18n/describe-error';
 import { initializeI18n } from '@/lib/i18n/initialize-i18n';
 import { readSetupFile } from './setup-file-codec';
@@ -21,7 +22,26 @@ function readErrorMessage(path: string, value, storedPasswords?) {
   return readSampleWithValue(path, value, storedPasswords).then(() => 'accepted', describeError);
 }
 
+function listPaths(value): string[] {
+  const entries = typeof value === 'object' && value !== null ? Object.entries(value) : [];
+  return entries.flatMap(([key, child]) => [key, ...listPaths(child).map(path => `${key}.${path}`)]);
+}
+
 describe('error location', () => {
+  it('is given for any value that is rejected at any path', async () => {
+    const paths = listPaths(JSON.parse(SAMPLE_SETUP_TEXT)).filter(path => !path.startsWith('format'));
+
+    await fc.assert(fc.asyncProperty(fc.constantFrom(...paths), fc.jsonValue(), async (path, value) => {
+      expect(await readErrorMessage(path, value)).toMatch(/^(?:accepted$|Check (?:panel|camera|command profile|field) )/);
+    }), { seed: 5, numRuns: 300 });
+  });
+
+  it('is the first invalid slot of a very long list', async () => {
+    const alertNumbers = Array.from({ length: 20_000 }, (_, index) => ({ kind: 'sms', position: index + 1, number: String(1000 + index) }));
+
+    expect(await readErrorMessage('panels.0.alertNumbers', alertNumbers)).toContain('alert number “1006”, field “position”');
+  });
+
   it.each([
     ['formatVersion', '1', 'field “formatVersion”'],
     ['panels', [], 'field “panels”'],

@@ -29,7 +29,7 @@ function requireUnique<T>(field: keyof T & string, getKey = (record: T): unknown
     const keys = new Set<unknown>();
     for (const [index, record] of records.entries()) {
       if (keys.has(getKey(record))) {
-        context.addIssue({ code: 'custom', path: [index, field], message: toMessage('backup.errors.duplicateValue'), continue: false });
+        context.addIssue({ code: 'custom', path: [index, field], message: toMessage('backup.errors.duplicateValue') });
         return;
       }
       keys.add(getKey(record));
@@ -44,6 +44,10 @@ function rejectConflicts<T extends { isDeleted: boolean }>(
   message: TranslationKey,
 ): ListCheck<T> {
   return (records, context) => {
+    // The search is quadratic. Only valid, unique slots bound the length of `records`.
+    if (context.issues.length > 0) {
+      return;
+    }
     const activeRecords = records.filter(record => !record.isDeleted);
     const conflictingRecord = activeRecords.find((record, index) => findConflict(record, activeRecords.slice(0, index)));
     if (conflictingRecord) {
