@@ -68,7 +68,8 @@ describe('13 alert numbers', () => {
 
   it('opens no further composer while the app is locked', async () => {
     await startSync();
-    act(lockApp);
+    fixture.dependencies.authenticator.result = 'cancelled';
+    await act(async () => lockApp());
     await fixture.pasteText('Numbers saved');
     await advanceTime(MINUTE_MS);
 

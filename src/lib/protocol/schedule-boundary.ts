@@ -13,7 +13,7 @@ export type ScheduleBoundary = { at: number; armState: KnownArmState };
 const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
 
 /** Returns the instant of `time` ("HH:MM") on `day`, in the device's time zone. */
-export function getInstantOnDay(day: Dayjs, time: string): number {
+function getInstantOnDay(day: Dayjs, time: string): number {
   return day.hour(Number(time.slice(0, 2))).minute(Number(time.slice(3))).startOf('minute').valueOf();
 }
 

@@ -61,13 +61,9 @@ export function listSetupRecords(database: Database, panelId: string, actions: r
   return actions.flatMap(action => listRecordsOfAction(database, panelId, action));
 }
 
-export function listSlotRecords(database: Database, panelId: string): SlotRecord[] {
-  return listSetupRecords(database, panelId, ['schedSet', 'numbersSet']).filter(isSlotRecord);
-}
-
 /** Returns the deleted or disabled schedules and numbers that the panel may still hold. */
 export function listUnclearedSlots(database: Database, panelId: string): SlotRecord[] {
-  return listSlotRecords(database, panelId).filter(needsClearing);
+  return listSetupRecords(database, panelId, ['schedSet', 'numbersSet']).filter(isSlotRecord).filter(needsClearing);
 }
 
 export function getNextTimerAction(database: Database, panelId: string): TimerAction | null {

@@ -4,15 +4,16 @@ import type { ContactIdValues } from '@/lib/schemas/contact-id';
 import type { RfidCardValues } from '@/lib/schemas/rfid-card';
 import type { ScheduleValues } from '@/lib/schemas/schedule';
 import type { ZoneValues } from '@/lib/schemas/zone';
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray, sql } from 'drizzle-orm';
+import { createId } from '@/lib/database/create-id';
 import { alertNumbers, contactIdConfigs, rfidCards, schedules, zones } from '@/lib/database/schema';
+import { WIRED_ZONE_CODES, ZONE_CODES } from '@/types/zone';
 import { writeAlertNumber } from './alert-number.service';
 import { writeContactIdConfig } from './contact-id.service';
 import { writeRfidCard } from './rfid-card.service';
 import { writeSchedule } from './schedule.service';
-import { listSlotRecords } from './setup-query.service';
-import { trackSetupChanges, updateSyncState } from './sync-state.service';
-import { writeZone } from './zone.service';
+import { listAlertNumbersWithDeleted } from './setup-query.service';
+import { trackSetupChanges } from './sync-state.service';
 
 export type SetupValues = {
   /** Only the zones that are set up. */
@@ -26,9 +27,17 @@ export type SetupValues = {
 
 const UNUSED_ZONE: Omit<ZoneValues, 'code'> = { name: '', attribute: 'normal', sensorType: 'other', bypass: false, delayAlarm: false, siren: true };
 
+/** One statement for all 32 zones, which are most of the rows of an import. */
 function replaceZones(database: Database, panelId: string, newZones: ZoneValues[]): void {
-  database.update(zones).set(UNUSED_ZONE).where(eq(zones.panelId, panelId)).run();
-  newZones.forEach(zone => writeZone(database, panelId, zone));
+  const rows = ZONE_CODES.map(code => ({
+    ...newZones.find(zone => zone.code === code) ?? UNUSED_ZONE,
+    id: createId(),
+    panelId,
+    code,
+    wired: WIRED_ZONE_CODES.includes(code),
+  }));
+  const set = Object.fromEntries(Object.keys(UNUSED_ZONE).map(column => [column, sql`excluded.${sql.identifier(column)}`]));
+  database.insert(zones).values(rows).onConflictDoUpdate({ target: [zones.panelId, zones.code], set }).run();
 }
 
 function replaceRfidCards(database: Database, panelId: string, newCards: RfidCardValues[]): void {
@@ -57,12 +66,17 @@ function replaceContactIdConfig(database: Database, panelId: string, newConfig: 
 
 /** Another phone may have sent the schedules and numbers in `values`, so deleting one here must clear its slot. */
 function markSlotsAsPossiblySent(database: Database, panelId: string, values: SetupValues): void {
-  for (const slot of listSlotRecords(database, panelId).filter(({ syncStatus }) => syncStatus !== 'confirmed')) {
-    const newEntries = slot.action === 'schedSet' ? values.schedules : values.alertNumbers.filter(({ kind }) => kind === slot.kind);
-    if (newEntries.some(({ position }) => position === slot.position)) {
-      updateSyncState(database, slot, { mayBeOnPanel: true });
-    }
-  }
+  const schedulePositions = values.schedules.map(schedule => schedule.position);
+  database
+    .update(schedules)
+    .set({ mayBeOnPanel: true })
+    .where(and(eq(schedules.panelId, panelId), ne(schedules.syncStatus, 'confirmed'), inArray(schedules.position, schedulePositions)))
+    .run();
+
+  const numberIds = listAlertNumbersWithDeleted(database, panelId)
+    .filter(slot => slot.syncStatus !== 'confirmed' && values.alertNumbers.some(({ kind, position }) => kind === slot.kind && position === slot.position))
+    .map(slot => slot.id);
+  database.update(alertNumbers).set({ mayBeOnPanel: true }).where(inArray(alertNumbers.id, numberIds)).run();
 }
 
 /** Makes the validated `values` the whole setup of `panelId`. An unchanged record keeps its status. The caller owns the transaction. */
