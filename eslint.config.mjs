@@ -20,6 +20,7 @@ function restrictImports(files, forbiddenPatterns, relativePattern = '../**') {
     { group: [...NON_PRODUCTION_CODE, ...forbiddenPatterns], message: 'See the import directions in docs/architecture.md.' },
     { group: ['@/lib/device/**'], message: 'Only an entry point imports a device adapter. Use useDependencies().' },
     { group: [relativePattern], message: 'Use the @/ alias.' },
+    { regex: '^zod(?!/v3$)', message: 'Import zod/v3. The other entry points bundle every locale and exceed the size limit.' },
   ];
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }

@@ -1,10 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ComponentType } from 'react';
-import type { BackupParamList } from './backup-routes';
-import type { CameraParamList } from './camera-routes';
-import type { ProfileParamList } from './profile-routes';
-import type { SettingsParamList } from './settings-routes';
-import type { SetupParamList } from './setup-routes';
 
 export type TabParamList = {
   Control: undefined;
@@ -14,7 +9,7 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type RootStackParamList = BackupParamList & CameraParamList & ProfileParamList & SettingsParamList & SetupParamList & {
+export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddPanel: undefined;
   EditPanel: undefined;
@@ -22,6 +17,28 @@ export type RootStackParamList = BackupParamList & CameraParamList & ProfilePara
   EmergencyDetails: undefined;
   SimStatus: undefined;
   AlertLink: undefined;
+  ZoneEdit: { zoneCode: string };
+  RfidCards: undefined;
+  Schedules: undefined;
+  AlertNumbers: undefined;
+  ContactId: undefined;
+  Sync: undefined;
+  Help: undefined;
+  Profiles: undefined;
+  ProfileEditor: { profileId: string };
+  TaughtPhrases: { profileId: string };
+  TeachPhrase: { eventId: string };
+  CameraView: { cameraId: string };
+  CameraLogin: { cameraId: string };
+  AddCamera: undefined;
+  EditCamera: { cameraId: string };
+  CameraScan: undefined;
+  CameraConnect: { host: string; port: number };
+  ImportSetup: undefined;
+  ExportSetup: undefined;
+  ShareWithMember: undefined;
+  About: undefined;
+  License: { licenseId: string };
 };
 
 export type StackRoute = {

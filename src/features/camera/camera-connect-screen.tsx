@@ -1,6 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { CameraParamList } from '@/types/camera-routes';
+import type { RootStackParamList } from '@/types/routes';
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
@@ -11,7 +11,7 @@ import { ScanHeader } from './components/scan-header';
 
 export function CameraConnectScreen(): ReactNode {
   const { t } = useTranslation();
-  const endpoint = useRoute<RouteProp<CameraParamList, 'CameraConnect'>>().params;
+  const endpoint = useRoute<RouteProp<RootStackParamList, 'CameraConnect'>>().params;
   const connection = useServiceMutation(connectToCamera);
 
   if (connection.isSuccess) {

@@ -2,7 +2,7 @@ import type { RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ProfileDetails } from '@/lib/schemas/profile';
 import type { CommandProfile } from '@/types/profile';
-import type { ProfileParamList } from '@/types/profile-routes';
+import type { RootStackParamList } from '@/types/routes';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -34,7 +34,7 @@ function getFormValues({ templates, attributeCodes }: CommandProfile, name: stri
 export function ProfileEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { profileId } = useRoute<RouteProp<ProfileParamList, 'ProfileEditor'>>().params;
+  const { profileId } = useRoute<RouteProp<RootStackParamList, 'ProfileEditor'>>().params;
   const panel = useActivePanel();
   const profile = useProfile(profileId);
   const isBuiltIn = isBuiltInProfile(profile);

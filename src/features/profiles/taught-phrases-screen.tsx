@@ -1,7 +1,7 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { TaughtPhrase } from '@/types/profile';
-import type { ProfileParamList } from '@/types/profile-routes';
+import type { RootStackParamList } from '@/types/routes';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout/screen';
@@ -18,7 +18,7 @@ import { getMeaningAppearance } from './phrase-appearance';
 export function TaughtPhrasesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { profileId } = useRoute<RouteProp<ProfileParamList, 'TaughtPhrases'>>().params;
+  const { profileId } = useRoute<RouteProp<RootStackParamList, 'TaughtPhrases'>>().params;
   const panel = useActivePanel();
   const profile = useProfile(profileId);
   const removal = useServiceMutation(removePhrase, { onSuccess: () => showNotice({ tone: 'positive', message: t('profiles.phrases.removal.done') }) });

@@ -1,6 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { ProfileParamList } from '@/types/profile-routes';
+import type { RootStackParamList } from '@/types/routes';
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { TeachingForm } from './components/teaching-form';
 
 export function TeachPhraseScreen(): ReactNode {
   const { t } = useTranslation();
-  const { eventId } = useRoute<RouteProp<ProfileParamList, 'TeachPhrase'>>().params;
+  const { eventId } = useRoute<RouteProp<RootStackParamList, 'TeachPhrase'>>().params;
   const { database } = useDependencies();
   const panel = useActivePanel();
   // Read once: saving replaces the event, and the screen is still visible while it closes.

@@ -1,6 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { SettingsParamList } from '@/types/settings-routes';
+import type { RootStackParamList } from '@/types/routes';
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout/screen';
@@ -10,7 +10,7 @@ import { getLicense } from './licenses/licenses';
 
 export function LicenseScreen(): ReactNode {
   const { t } = useTranslation();
-  const { licenseId } = useRoute<RouteProp<SettingsParamList, 'License'>>().params;
+  const { licenseId } = useRoute<RouteProp<RootStackParamList, 'License'>>().params;
   const { title, components, paragraphs } = getLicense(licenseId);
 
   return (

@@ -2,7 +2,7 @@ import type { Login } from './http-authentication';
 import type { HttpDependencies, HttpRequest } from './http-client';
 import type { SoapOperation } from './soap';
 import type { CameraUrls } from './url-credentials';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { isCameraFailure } from './camera-error';
 import { formatCameraUrl, parseCameraUrl, parseValidCameraUrl } from './camera-url';
 import { sendAuthenticatedRequest, sendRequest } from './http-client';
@@ -39,11 +39,11 @@ const clockSchema = z.object({
   }),
 });
 const urlSchema = z.string().refine(url => parseCameraUrl(url) !== null);
-const httpUrlSchema = urlSchema.regex(/^http/i);
+const httpUrlSchema = urlSchema.refine(url => /^http/i.test(url));
 const capabilitiesSchema = z.object({ Capabilities: z.object({ Media: z.object({ XAddr: httpUrlSchema }) }) });
 const profileSchema = z.object({ token: z.string() });
 /** The XML parser returns an array only for a repeated element. */
-const profilesSchema = z.object({ Profiles: z.union([profileSchema, z.tuple([profileSchema], z.unknown())]) });
+const profilesSchema = z.object({ Profiles: z.union([profileSchema, z.tuple([profileSchema]).rest(z.unknown())]) });
 const streamUriSchema = z.object({ MediaUri: z.object({ Uri: urlSchema }) });
 const snapshotUriSchema = z.object({ MediaUri: z.object({ Uri: httpUrlSchema }) });
 const deviceInformationSchema = z.object({ Manufacturer: z.string(), Model: z.string() });
@@ -77,7 +77,7 @@ async function fetchClockOffset(dependencies: HttpDependencies, endpoint: OnvifE
   }
 }
 
-async function callOperation<T>(session: OnvifSession, operation: SoapOperation, schema: z.ZodType<T>): Promise<T> {
+async function callOperation<T>(session: OnvifSession, operation: SoapOperation, schema: z.ZodType<T, z.ZodTypeDef, unknown>): Promise<T> {
   const { dependencies, serviceUrl, login, clockOffsetMs } = session;
   const headerXml = login.username === '' ? '' : await createSecurityHeader(dependencies.cryptography, login, Date.now() + clockOffsetMs);
   const response = await sendAuthenticatedRequest(dependencies, createSoapRequest(serviceUrl, operation, headerXml), login);

@@ -2,7 +2,7 @@ import type { Login } from './http-authentication';
 import type { HttpRequest, HttpResponse } from './http-client';
 import type { Cryptography } from '@/types/capabilities';
 import { XMLParser } from 'fast-xml-parser';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { concatenateBytes, encodeBase64, encodeUtf8 } from './byte-encoding';
 import { CameraError } from './camera-error';
 import { assertSuccessStatus } from './http-client';
@@ -71,7 +71,7 @@ export function parseSoapBody(response: HttpResponse): Record<string, unknown> |
 }
 
 /** Returns the result of `operationName`, validated with `schema`. Throws CameraError for a fault or any other content. */
-export function parseSoapResult<T>(response: HttpResponse, operationName: string, schema: z.ZodType<T>): T {
+export function parseSoapResult<T>(response: HttpResponse, operationName: string, schema: z.ZodType<T, z.ZodTypeDef, unknown>): T {
   const body = parseSoapBody(response);
   if (AUTHENTICATION_FAULT_PATTERN.test(JSON.stringify(body?.Fault ?? ''))) {
     throw new CameraError('login', `${operationName} returned an authentication fault`);

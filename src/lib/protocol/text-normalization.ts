@@ -1,10 +1,13 @@
 const COMBINING_MARK_PATTERN = /\p{M}/gu;
 
+/** Excludes the joiners that are part of an emoji or of a Persian word. */
+const INVISIBLE_CHARACTER_PATTERN = /(?![\n\t]|\u200D\p{Extended_Pictographic}|\u200C\p{Script=Arabic})[\p{Cf}\p{Cc}]/gu;
+
 /** Removes what copying adds to a text: invisible characters, compatibility forms, CR and outer spaces. */
 export function cleanText(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
-    .replace(/(?![\n\t])[\p{Cf}\p{Cc}]/gu, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .normalize('NFKC')
     .trim();
 }

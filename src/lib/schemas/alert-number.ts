@@ -1,5 +1,5 @@
 import type { AlertNumberKind } from '@/types/setup';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { ALERT_NUMBER_KINDS, ALERT_NUMBER_POSITIONS } from '@/types/setup';
 import { toMessage } from './message-key';
 import { normalizePhoneNumber, phoneNumberSchema } from './phone-number';
@@ -10,7 +10,7 @@ export const alertNumberSchema = z.object({
   number: phoneNumberSchema,
 }).refine(
   ({ kind, position }) => ALERT_NUMBER_POSITIONS[kind].includes(position),
-  { path: ['position'], error: toMessage('alertNumbers.errors.limit') },
+  { path: ['position'], message: toMessage('alertNumbers.errors.limit') },
 );
 
 export type AlertNumberValues = z.output<typeof alertNumberSchema>;
@@ -30,7 +30,7 @@ export function isListFull(kind: AlertNumberKind, entries: ListedNumber[]): bool
 const formFieldsSchema = z.object({ number: phoneNumberSchema, kinds: z.array(z.enum(ALERT_NUMBER_KINDS)) });
 
 /** Validates one number for the lists in `kinds`, none of which may have it among `otherEntries`. */
-export function createAlertNumberFormSchema(otherEntries: ListedNumber[]): typeof formFieldsSchema {
+export function createAlertNumberFormSchema(otherEntries: ListedNumber[]): z.ZodEffects<typeof formFieldsSchema> {
   return formFieldsSchema.superRefine(({ number, kinds }, context) => {
     const duplicateKind = kinds.find(kind => findDuplicateNumber({ kind, number }, otherEntries));
     if (duplicateKind) {

@@ -1,10 +1,10 @@
 import type { CameraUrls } from '@/lib/camera/url-credentials';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { CAMERA_BRANDS } from '@/lib/camera/brand-presets';
 import { parseCameraUrl } from '@/lib/camera/camera-url';
 import { NO_CREDENTIALS, separateCredentials } from '@/lib/camera/url-credentials';
-import { cleanText } from '@/lib/protocol/text-normalization';
 import { toMessage } from './message-key';
+import { textSchema } from './primitives';
 
 export const MAX_CAMERA_NAME_LENGTH = 40;
 const MAX_CREDENTIAL_LENGTH = 128;
@@ -17,28 +17,25 @@ function hasSingleHost({ streamUrl, snapshotUrl }: CameraUrls): boolean {
 
 const SINGLE_HOST_ISSUE = { path: ['snapshotUrl'], message: toMessage('camera.errors.snapshotHost') };
 
-const nameSchema = z.string()
-  .overwrite(cleanText)
+const nameSchema = textSchema.pipe(z.string()
   .min(1, toMessage('camera.errors.nameRequired'))
-  .max(MAX_CAMERA_NAME_LENGTH, toMessage('camera.errors.nameTooLong'));
+  .max(MAX_CAMERA_NAME_LENGTH, toMessage('camera.errors.nameTooLong')));
 
-const streamUrlSchema = z.string().overwrite(cleanText).refine(url => parseCameraUrl(url) !== null, toMessage('camera.errors.streamUrl'));
+const streamUrlSchema = textSchema.refine(url => parseCameraUrl(url) !== null, toMessage('camera.errors.streamUrl'));
 
-const snapshotUrlSchema = z.string()
-  .overwrite(cleanText)
-  .refine(url => url === '' || parseCameraUrl(url)?.scheme.startsWith('http'), toMessage('camera.errors.snapshotUrl'));
+const snapshotUrlSchema = textSchema.refine(url => url === '' || parseCameraUrl(url)?.scheme.startsWith('http'), toMessage('camera.errors.snapshotUrl'));
 
 /** Not normalized, because the camera compares the exact characters. */
 const credentialSchema = z.string()
-  .overwrite(text => text.replace(/[\p{Cc}\p{Cf}]/gu, '').trim())
-  .max(MAX_CREDENTIAL_LENGTH, toMessage('camera.errors.credentialTooLong'));
+  .transform(text => text.replace(/[\p{Cc}\p{Cf}]/gu, '').trim())
+  .pipe(z.string().max(MAX_CREDENTIAL_LENGTH, toMessage('camera.errors.credentialTooLong')));
 
 export const cameraLoginSchema = z.object({ username: credentialSchema, password: credentialSchema, token: z.string().trim() });
 
 export const brandPresetSchema = z.object({
   brand: z.enum(CAMERA_BRANDS),
-  host: z.string()
-    .overwrite(text => cleanText(text).toLowerCase())
+  host: textSchema
+    .transform(host => host.toLowerCase())
     .refine(host => parseCameraUrl(`rtsp://${host}`)?.host === host, toMessage('camera.errors.host')),
 });
 

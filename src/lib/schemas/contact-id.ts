@@ -1,20 +1,21 @@
-import * as z from 'zod';
-import { cleanText } from '@/lib/protocol/text-normalization';
+import * as z from 'zod/v3';
 import { toMessage } from './message-key';
 import { phoneNumberSchema } from './phone-number';
-
-const CYCLE_HOURS_MESSAGE = toMessage('contactId.errors.cycleHours');
+import { createIntegerSchema, textSchema } from './primitives';
 
 export const contactIdSchema = z.object({
   enabled: z.boolean(),
   centreNumber: phoneNumberSchema,
-  account: z.string().overwrite(cleanText).toUpperCase().regex(/^[0-9A-F]{4}$/, toMessage('contactId.errors.account')),
-  cycleHours: z.int(CYCLE_HOURS_MESSAGE).min(1).max(999),
+  account: textSchema.pipe(z.string().toUpperCase().regex(/^[0-9A-F]{4}$/, toMessage('contactId.errors.account'))),
+  cycleHours: createIntegerSchema({ min: 1, max: 999 }, 'contactId.errors.cycleHours'),
 });
 
 /** The form holds `cycleHours` as text. */
 export const contactIdFormSchema = contactIdSchema.extend({
-  cycleHours: z.string().overwrite(cleanText).regex(/^\d+$/, CYCLE_HOURS_MESSAGE).transform(Number).pipe(contactIdSchema.shape.cycleHours),
+  cycleHours: textSchema
+    .pipe(z.string().regex(/^\d+$/, toMessage('contactId.errors.cycleHours')))
+    .transform(Number)
+    .pipe(contactIdSchema.shape.cycleHours),
 });
 
 export type ContactIdValues = z.output<typeof contactIdSchema>;

@@ -1,20 +1,19 @@
-import * as z from 'zod';
-import { cleanText } from '@/lib/protocol/text-normalization';
+import * as z from 'zod/v3';
 import { USER_SLOTS } from '@/types/panel';
 import { toMessage } from './message-key';
 import { optionalPhoneNumberSchema, simNumberSchema } from './phone-number';
+import { createChoiceSchema, textSchema } from './primitives';
 
 const PASSWORD_PATTERN = /^\d{4,6}$/;
 
-export const passwordSchema = z.string().overwrite(cleanText).regex(PASSWORD_PATTERN, toMessage('panels.errors.password'));
+export const passwordSchema = textSchema.pipe(z.string().regex(PASSWORD_PATTERN, toMessage('panels.errors.password')));
 
 export const panelDetailsSchema = z.object({
-  name: z.string()
-    .overwrite(cleanText)
+  name: textSchema.pipe(z.string()
     .min(1, toMessage('panels.errors.nameRequired'))
-    .max(40, toMessage('panels.errors.nameTooLong')),
+    .max(40, toMessage('panels.errors.nameTooLong'))),
   simNumber: simNumberSchema,
-  userSlot: z.number().pipe(z.literal(USER_SLOTS, toMessage('panels.errors.userSlot'))),
+  userSlot: createChoiceSchema<number>(USER_SLOTS, 'panels.errors.userSlot'),
   profileId: z.string(),
 });
 
@@ -22,15 +21,13 @@ export const newPanelSchema = panelDetailsSchema.extend({ password: passwordSche
 
 /** An empty password keeps the stored one. */
 export const editedPanelSchema = panelDetailsSchema.extend({
-  password: z.string()
-    .overwrite(cleanText)
-    .refine(password => password === '' || PASSWORD_PATTERN.test(password), toMessage('panels.errors.password')),
+  password: textSchema.refine(password => password === '' || PASSWORD_PATTERN.test(password), toMessage('panels.errors.password')),
 });
 
 /** Every field may be empty. */
 export const emergencyDetailsSchema = z.object({
-  address: z.string().overwrite(cleanText).max(300, toMessage('panels.errors.addressTooLong')),
-  keyholderName: z.string().overwrite(cleanText).max(40, toMessage('panels.errors.nameTooLong')),
+  address: textSchema.pipe(z.string().max(300, toMessage('panels.errors.addressTooLong'))),
+  keyholderName: textSchema.pipe(z.string().max(40, toMessage('panels.errors.nameTooLong'))),
   keyholderNumber: optionalPhoneNumberSchema,
 });
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { cleanText } from '@/lib/protocol/text-normalization';
 import { toMessage } from './message-key';
 
@@ -15,13 +15,13 @@ export function normalizePhoneNumber(input: string): string {
 
 /** Checks E.164 syntax only: number-plan validators reject real machine-to-machine SIMs. */
 export const simNumberSchema = z.string()
-  .overwrite(normalizePhoneNumber)
-  .regex(/^\+[1-9]\d{6,14}$/, toMessage('panels.errors.simNumber'));
+  .transform(normalizePhoneNumber)
+  .pipe(z.string().regex(/^\+[1-9]\d{6,14}$/, toMessage('panels.errors.simNumber')));
 
 export const phoneNumberSchema = z.string()
-  .overwrite(normalizePhoneNumber)
-  .regex(PHONE_NUMBER_PATTERN, toMessage('common.errors.phoneNumber'));
+  .transform(normalizePhoneNumber)
+  .pipe(z.string().regex(PHONE_NUMBER_PATTERN, toMessage('common.errors.phoneNumber')));
 
 export const optionalPhoneNumberSchema = z.string()
-  .overwrite(normalizePhoneNumber)
+  .transform(normalizePhoneNumber)
   .refine(phoneNumber => phoneNumber === '' || PHONE_NUMBER_PATTERN.test(phoneNumber), toMessage('common.errors.phoneNumber'));

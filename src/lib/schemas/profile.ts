@@ -1,24 +1,28 @@
+import type { CommandAction } from '@/types/command';
 import type { AttributeCodes } from '@/types/profile';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { BUILT_IN_PROFILES } from '@/lib/protocol/built-in-profiles';
 import { hasLiteralPassword } from '@/lib/protocol/redaction';
 import { COMMAND_ACTIONS, findTemplateError } from '@/lib/protocol/template-validation';
-import { cleanText } from '@/lib/protocol/text-normalization';
 import { MAX_MESSAGE_LENGTH } from '@/types/message';
 import { PHRASE_MEANING_GROUPS } from '@/types/profile';
 import { ZONE_ATTRIBUTES, ZONE_CODES } from '@/types/zone';
 import { toMessage } from './message-key';
+import { createChoiceSchema, textSchema } from './primitives';
 
 export const MAX_PROFILE_NAME_LENGTH = 60;
+const MAX_TEMPLATE_LENGTH = 500;
 
-const templateSchema = z.string()
-  .overwrite(cleanText)
-  .max(500, { error: toMessage('profiles.errors.templateTooLong'), abort: true })
+const templateSchema = textSchema
+  // Unlike `max`, a failing `custom` skips the later checks, which are slow for a huge text.
+  .pipe(z.custom<string>(template => template.length <= MAX_TEMPLATE_LENGTH, toMessage('profiles.errors.templateTooLong')))
   // A panel reads each line as a command, so a second line could hide the disarm text.
   .refine(template => !template.includes('\n'), toMessage('profiles.errors.lineBreak'))
   .refine(template => !hasLiteralPassword(template, []), toMessage('profiles.errors.literalPassword'));
 
-const templatesSchema = z.record(z.enum(COMMAND_ACTIONS), templateSchema).superRefine((templates, context) => {
+const templatesShape = Object.fromEntries(COMMAND_ACTIONS.map(action => [action, templateSchema])) as Record<CommandAction, typeof templateSchema>;
+
+const templatesSchema = z.strictObject(templatesShape).superRefine((templates, context) => {
   for (const action of COMMAND_ACTIONS) {
     const error = findTemplateError(templates, action);
     if (error !== null) {
@@ -31,29 +35,27 @@ function omitEmptyCodes(attributeCodes: AttributeCodes): AttributeCodes {
   return Object.fromEntries(Object.entries(attributeCodes).filter(([, code]) => code !== ''));
 }
 
-const attributeCodeSchema = z.string().overwrite(cleanText).regex(/^.{0,16}$/, toMessage('profiles.errors.attributeCode'));
+const attributeCodeSchema = textSchema.pipe(z.string().regex(/^.{0,16}$/, toMessage('profiles.errors.attributeCode')));
 
 const taughtPhraseSchema = z.object({
-  text: z.string()
-    .overwrite(cleanText)
+  text: textSchema.pipe(z.string()
     .min(1, toMessage('profiles.errors.phraseText'))
-    .max(MAX_MESSAGE_LENGTH, toMessage('profiles.errors.phraseText')),
-  meaning: z.enum(Object.values(PHRASE_MEANING_GROUPS).flat(), toMessage('profiles.errors.phraseMeaning')),
-  zoneCode: z.enum(ZONE_CODES, toMessage('profiles.errors.phraseZone')).nullable(),
+    .max(MAX_MESSAGE_LENGTH, toMessage('profiles.errors.phraseText'))),
+  meaning: createChoiceSchema(Object.values(PHRASE_MEANING_GROUPS).flat(), 'profiles.errors.phraseMeaning'),
+  zoneCode: createChoiceSchema(ZONE_CODES, 'profiles.errors.phraseZone').nullable(),
 });
 
 /** The fields of the profile editor. */
 export const profileDetailsSchema = z.object({
-  name: z.string()
-    .overwrite(cleanText)
+  name: textSchema.pipe(z.string()
     .min(1, toMessage('profiles.errors.nameRequired'))
-    .max(MAX_PROFILE_NAME_LENGTH, toMessage('profiles.errors.nameTooLong')),
+    .max(MAX_PROFILE_NAME_LENGTH, toMessage('profiles.errors.nameTooLong'))),
   templates: templatesSchema,
-  attributeCodes: z.partialRecord(z.enum(ZONE_ATTRIBUTES), attributeCodeSchema).overwrite(omitEmptyCodes),
+  attributeCodes: z.record(z.enum(ZONE_ATTRIBUTES), attributeCodeSchema).transform(omitEmptyCodes),
 });
 
 export const profileSchema = profileDetailsSchema.extend({
-  baseProfileId: z.enum(BUILT_IN_PROFILES.map(profile => profile.id), toMessage('profiles.errors.baseProfile')),
+  baseProfileId: createChoiceSchema(BUILT_IN_PROFILES.map(profile => profile.id), 'profiles.errors.baseProfile'),
   taughtPhrases: z.array(taughtPhraseSchema),
 });
 

@@ -1,12 +1,12 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { RFID_SLOTS, RFID_ZONE_INDEXES } from '@/types/setup';
-import { toMessage } from './message-key';
+import { createChoiceSchema } from './primitives';
 import { setupNameSchema } from './setup-name';
 
 export const rfidCardSchema = z.object({
-  slot: z.literal(RFID_SLOTS, toMessage('rfidCards.errors.slot')),
+  slot: createChoiceSchema(RFID_SLOTS, 'rfidCards.errors.slot'),
   label: setupNameSchema,
-  zoneIndex: z.literal(RFID_ZONE_INDEXES, toMessage('rfidCards.errors.zoneIndex')),
+  zoneIndex: createChoiceSchema(RFID_ZONE_INDEXES, 'rfidCards.errors.zoneIndex'),
   notify: z.boolean(),
 });
 

@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import type * as z from 'zod/v3';
 import type { SetupFile } from './setup-file';
 import type { TranslationKey } from '@/lib/i18n/translation-key';
 import type { PickedFile } from '@/types/capabilities';
@@ -52,12 +52,12 @@ function assertFormatIsSupported(data: unknown): void {
 }
 
 /** Applies where a schema has no message, because its form cannot produce the value. */
-function getDefaultMessage(issue: z.core.$ZodRawIssue): TranslationKey {
-  if (issue.input === undefined) {
+function getDefaultMessage(issue: z.ZodIssueOptionalMessage, value: unknown): TranslationKey {
+  if (value === undefined) {
     return 'backup.errors.missingValue';
   }
   switch (issue.code) {
-    case 'invalid_value':
+    case 'invalid_enum_value':
       return 'backup.errors.invalidOption';
     case 'invalid_type':
       return 'backup.errors.invalidType';
@@ -66,18 +66,20 @@ function getDefaultMessage(issue: z.core.$ZodRawIssue): TranslationKey {
   }
 }
 
-function describeIssue(issue: z.core.$ZodIssue): string {
-  const options = issue.code === 'invalid_value' ? issue.values.map(value => JSON.stringify(value)).join(', ') : '';
+function describeIssue(issue: z.ZodIssue): string {
+  const options = issue.code === 'invalid_enum_value' ? issue.options.map(value => JSON.stringify(value)).join(', ') : '';
   return t(issue.message as TranslationKey, { options });
 }
 
 /** Returns the normalised setup. Throws a UserFacingError that names the first invalid record and field. */
 function validateSetup(data: unknown, storedPasswords: StoredPasswords): SetupFile {
-  const result = createSetupFileSchema(storedPasswords).safeParse(data, { error: getDefaultMessage });
+  const result = createSetupFileSchema(storedPasswords).safeParse(data, {
+    errorMap: (issue, context) => ({ message: getDefaultMessage(issue, context.data) }),
+  });
   if (result.success) {
     return result.data;
   }
-  const [issue] = result.error.issues as [z.core.$ZodIssue];
+  const [issue] = result.error.issues as [z.ZodIssue];
   throw new UserFacingError('backup.errors.invalidRecord', `Setup is invalid at ${issue.path.join('.')}: ${issue.message}`, {
     location: describeLocation(data, issue.path),
     reason: describeIssue(issue),

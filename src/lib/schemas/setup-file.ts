@@ -1,6 +1,6 @@
 import type { TranslationKey } from '@/lib/i18n/translation-key';
 import type { AttributeCodes, TaughtPhrase } from '@/types/profile';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { BUILT_IN_PROFILES } from '@/lib/protocol/built-in-profiles';
 import { hasLiteralPassword, redactPasswords } from '@/lib/protocol/redaction';
 import { findOverlappingSchedule } from '@/lib/protocol/schedule-periods';
@@ -21,10 +21,8 @@ export const SETUP_FILE_VERSION = 1;
 
 const BUILT_IN_PROFILE_IDS = BUILT_IN_PROFILES.map(profile => profile.id);
 
-type ListCheck<T> = (records: T[], context: z.RefinementCtx) => void;
-
 /** Reports `field` of the first record whose key equals that of an earlier record. */
-function requireUnique<T>(field: keyof T & string, getKey = (record: T): unknown => record[field]): ListCheck<T> {
+function requireUnique<T>(field: keyof T & string, getKey = (record: T): unknown => record[field]): z.SuperRefinement<T[]> {
   return (records, context) => {
     const keys = new Set<unknown>();
     for (const [index, record] of records.entries()) {
@@ -37,42 +35,42 @@ function requireUnique<T>(field: keyof T & string, getKey = (record: T): unknown
   };
 }
 
-/** Reports `field` of the first record that conflicts with an earlier record. A deleted record conflicts with none. */
+/**
+ * Reports `field` of the first record that conflicts with an earlier record. A deleted record conflicts with none.
+ * The search is quadratic, so it is a transform: that runs only on valid, unique slots, which are few.
+ */
 function rejectConflicts<T extends { isDeleted: boolean }>(
   field: keyof T & string,
   findConflict: (record: T, otherRecords: T[]) => unknown,
   message: TranslationKey,
-): ListCheck<T> {
+): (records: T[], context: z.RefinementCtx) => T[] {
   return (records, context) => {
-    // The search is quadratic. Only valid, unique slots bound the length of `records`.
-    if (context.issues.length > 0) {
-      return;
-    }
     const activeRecords = records.filter(record => !record.isDeleted);
     const conflictingRecord = activeRecords.find((record, index) => findConflict(record, activeRecords.slice(0, index)));
     if (conflictingRecord) {
       context.addIssue({ code: 'custom', path: [records.indexOf(conflictingRecord), field], message });
     }
+    return records;
   };
 }
 
 /** `isDeleted` marks a slot that the owner deleted and that the panel may still hold. */
-const clearableSlotShape = { isDeleted: z.boolean().default(false) };
+const clearableSlotSchema = z.object({ isDeleted: z.boolean().default(false) });
 
 const panelSetupSchema = z.object({
   ...panelDetailsSchema.shape,
   oneKeyMode: z.enum(ONE_KEY_MODES),
   controlOnly: z.boolean(),
   ...emergencyDetailsSchema.shape,
-  simTopUpDate: z.iso.date(toMessage('backup.errors.date')).nullable(),
+  simTopUpDate: z.string().date(toMessage('backup.errors.date')).nullable(),
   zones: z.array(zoneSchema).superRefine(requireUnique('code')),
   rfidCards: z.array(rfidCardSchema).superRefine(requireUnique('slot')),
-  schedules: z.array(scheduleSchema.safeExtend(clearableSlotShape))
+  schedules: z.array(scheduleSchema.and(clearableSlotSchema))
     .superRefine(requireUnique('position'))
-    .superRefine(rejectConflicts('armTime', findOverlappingSchedule, 'backup.errors.overlappingSchedule')),
-  alertNumbers: z.array(alertNumberSchema.safeExtend(clearableSlotShape))
+    .transform(rejectConflicts('armTime', findOverlappingSchedule, 'backup.errors.overlappingSchedule')),
+  alertNumbers: z.array(alertNumberSchema.and(clearableSlotSchema))
     .superRefine(requireUnique('position', ({ kind, position }) => `${kind} ${position}`))
-    .superRefine(rejectConflicts('number', findDuplicateNumber, 'backup.errors.duplicateValue')),
+    .transform(rejectConflicts('number', findDuplicateNumber, 'backup.errors.duplicateValue')),
   contactId: contactIdSchema.nullable(),
   cameras: z.array(exportedCameraSchema),
 });
@@ -86,7 +84,7 @@ function sortAttributeCodes(codes: AttributeCodes): AttributeCodes {
 const profileSetupSchema = z.object({
   id: z.string().refine(id => !BUILT_IN_PROFILE_IDS.includes(id), toMessage('backup.errors.builtInProfileId')),
   ...profileSchema.shape,
-  attributeCodes: profileSchema.shape.attributeCodes.overwrite(sortAttributeCodes),
+  attributeCodes: profileSchema.shape.attributeCodes.transform(sortAttributeCodes),
 });
 
 /** Also the allowlist of the export: parsing removes every key that the schema does not name. */
@@ -120,7 +118,7 @@ export function mayContainPassword(phrase: TaughtPhrase): boolean {
 }
 
 /** `storedPasswords` are the panel passwords on this phone, which no template may contain. */
-export function createSetupFileSchema(storedPasswords: (string | null)[]): z.ZodType<SetupFile> {
+export function createSetupFileSchema(storedPasswords: (string | null)[]): z.ZodType<SetupFile, z.ZodTypeDef, unknown> {
   function checkPasswords({ profiles }: SetupFile, context: z.RefinementCtx): void {
     for (const [index, { templates, taughtPhrases }] of profiles.entries()) {
       const [action] = Object.entries(templates).find(([, template]) => hasLiteralPassword(template, storedPasswords)) ?? [];

@@ -1,11 +1,11 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { SENSOR_TYPES, ZONE_ATTRIBUTES, ZONE_CODES } from '@/types/zone';
-import { toMessage } from './message-key';
+import { createChoiceSchema } from './primitives';
 import { setupNameSchema } from './setup-name';
 
 /** A zone that is set up. One that is not has an empty name, which this schema rejects. */
 export const zoneSchema = z.object({
-  code: z.enum(ZONE_CODES, toMessage('zones.errors.code')),
+  code: createChoiceSchema(ZONE_CODES, 'zones.errors.code'),
   name: setupNameSchema,
   attribute: z.enum(ZONE_ATTRIBUTES),
   sensorType: z.enum(SENSOR_TYPES),

@@ -1,5 +1,6 @@
 import { HOUR_MS, shiftClock, START_TIME } from '@@/tests/support/clock';
 import { createPanelFixture } from '@@/tests/support/panel-fixture';
+import { createSyncFixture } from '@@/tests/support/sync-fixture';
 import { addTestPanel, dumpStoredText, failWrites, TEST_PANEL_INPUT } from '@@/tests/support/test-dependencies';
 import { listPanels } from './panel-query.service';
 import { deletePanel, updatePanel } from './panel.service';
@@ -64,6 +65,20 @@ describe('updatePanel', () => {
     await editPanel({ simNumber: '+447700900999' });
 
     expect(fixture.readPanel()).toMatchObject({ armState: 'unknown', relay2: null });
+  });
+
+  it.each([
+    [{ simNumber: '+447700900999' }, 'unsent'],
+    [{ profileId: 'king-pigeon-k2' }, 'unsent'],
+    [{ name: 'Boat house' }, 'confirmed'],
+  ])('after the change %j, a synced zone is %s', async (changes, expectedStatus) => {
+    fixture = await createSyncFixture();
+    fixture.saveZone();
+    await fixture.syncChanges();
+
+    await editPanel(changes);
+
+    expect(fixture.readStatuses()).toEqual([expectedStatus]);
   });
 
   it('ignores the state in a text from before the SIM change', async () => {

@@ -15,9 +15,10 @@ import { supersedeOpenCommands } from './command-state.service';
 import { getPanel, listPanels } from './panel-query.service';
 import { redactPasswordFromHistory } from './password.service';
 import { updatePreferences } from './preference.service';
+import { getProfile } from './profile-query.service';
 import { resetReportedState } from './reported-state.service';
 import { commitWithSecrets, getCameraCredentialsKey, getPanelLinkTokenKey, getPanelPasswordKey } from './secret.service';
-import { markSetupUnsent } from './sync-state.service';
+import { markRecordsUnsentAfterProfileChange, markSetupUnsent } from './sync-state.service';
 
 /** Inserts a panel with its 32 zones. The caller owns the transaction. */
 export function insertPanel(database: Database, values: Omit<typeof panels.$inferInsert, 'createdAt'>): Panel {
@@ -72,6 +73,7 @@ export async function updatePanel(dependencies: AppDependencies, input: PanelInp
     }
     const isProfileNoticeDismissed = panel.isProfileNoticeDismissed && details.profileId === panel.profileId;
     transaction.update(panels).set({ ...details, isProfileNoticeDismissed }).where(eq(panels.id, panelId)).run();
+    markRecordsUnsentAfterProfileChange(transaction, panelId, getProfile(transaction, panel.profileId));
   }));
 }
 

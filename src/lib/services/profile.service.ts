@@ -9,14 +9,11 @@ import { panels, profiles } from '@/lib/database/schema';
 import { UserFacingError } from '@/lib/errors';
 import { getProfileName } from '@/lib/i18n/describe-profile';
 import { isBuiltInProfile } from '@/lib/protocol/built-in-profiles';
-import { UNSENT_STATE } from '@/lib/protocol/sync-attempt';
 import { MAX_PROFILE_NAME_LENGTH, profileDetailsSchema } from '@/lib/schemas/profile';
-import { SETUP_ACTIONS } from '@/types/command';
 import { assertSetupIsAllowed, authenticateIfAppLockIsEnabled } from './access.service';
 import { assertTemplatesHaveNoPassword, listPasswords } from './password.service';
 import { getProfile, listPanelsUsingProfile, listProfiles } from './profile-query.service';
-import { listSetupRecords } from './setup-query.service';
-import { updateSyncState } from './sync-state.service';
+import { markRecordsUnsentAfterProfileChange } from './sync-state.service';
 
 export type ProfileRequest = {
   /** The panel from whose screens the user makes the change. It need not use the profile. */
@@ -67,17 +64,6 @@ export function writeProfile(database: Database, { panelId, profileId }: Profile
   return copy;
 }
 
-/** A record that was sent with another template or attribute code is no longer known to be on the panel. */
-function markChangedRecordsUnsent(database: Database, previous: CommandProfile, current: CommandProfile): void {
-  const records = listPanelsUsingProfile(database, current.id).flatMap(panel => listSetupRecords(database, panel.id, SETUP_ACTIONS));
-  for (const record of records) {
-    const hasNewCode = record.action === 'zoneSet' && previous.attributeCodes[record.attribute] !== current.attributeCodes[record.attribute];
-    if (hasNewCode || previous.templates[record.action] !== current.templates[record.action]) {
-      updateSyncState(database, record, UNSENT_STATE);
-    }
-  }
-}
-
 export async function saveProfile(dependencies: AppDependencies, input: ProfileRequest & ProfileDetails): Promise<CommandProfile> {
   const details = profileDetailsSchema.parse(input);
   // Authenticating first keeps the password check from confirming a guessed password.
@@ -87,7 +73,9 @@ export async function saveProfile(dependencies: AppDependencies, input: ProfileR
   return dependencies.database.transaction((transaction) => {
     const previousProfile = getProfile(transaction, input.profileId);
     const profile = writeProfile(transaction, input, details);
-    markChangedRecordsUnsent(transaction, previousProfile, profile);
+    for (const panel of listPanelsUsingProfile(transaction, profile.id)) {
+      markRecordsUnsentAfterProfileChange(transaction, panel.id, previousProfile);
+    }
     return profile;
   });
 }

@@ -1,6 +1,7 @@
 import type { Database } from '@/lib/database/database';
 import type { SetupRecord } from '@/lib/protocol/setup-record';
 import type { SyncState } from '@/lib/protocol/sync-attempt';
+import type { CommandProfile } from '@/types/profile';
 import { eq } from 'drizzle-orm';
 import { alertNumbers, contactIdConfigs, rfidCards, schedules, zones } from '@/lib/database/schema';
 import { hasChangedForPanel } from '@/lib/protocol/setup-text';
@@ -29,6 +30,17 @@ export function updateSyncState(database: Database, record: SetupRecord, state: 
 export function markSetupUnsent(database: Database, panelId: string): void {
   for (const { table } of Object.values(SETUP_TABLES)) {
     database.update(table).set(UNSENT_STATE).where(eq(table.panelId, panelId)).run();
+  }
+}
+
+/** A record that was sent with another template or attribute code is no longer known to be on the panel. The caller owns the transaction. */
+export function markRecordsUnsentAfterProfileChange(database: Database, panelId: string, previousProfile: CommandProfile): void {
+  const profile = getProfile(database, getPanel(database, panelId).profileId);
+  for (const record of listSetupRecords(database, panelId, SETUP_ACTIONS)) {
+    const hasNewCode = record.action === 'zoneSet' && previousProfile.attributeCodes[record.attribute] !== profile.attributeCodes[record.attribute];
+    if (hasNewCode || previousProfile.templates[record.action] !== profile.templates[record.action]) {
+      updateSyncState(database, record, UNSENT_STATE);
+    }
   }
 }
 

@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
-import type { newPanelSchema, PanelInput } from '@/lib/schemas/panel';
+import type { ZodType } from 'zod/v3';
+import type { PanelInput } from '@/lib/schemas/panel';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
+import { USER_SLOT_OPTIONS } from '@/components/base/user-slot-options';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ScrollScreen } from '@/components/layout/screen';
-import { USER_SLOTS } from '@/types/panel';
 import { ProfileField } from './profile-field';
 
 type PanelFormProps = {
   header: ReactNode;
-  schema: typeof newPanelSchema;
+  schema: ZodType<PanelInput>;
   defaultValues: PanelInput;
   passwordHint: string;
   /** Shown below the fields. */
   children?: ReactNode;
   onSubmit: (values: PanelInput) => Promise<void>;
 };
-
-const USER_SLOT_OPTIONS = USER_SLOTS.map(slot => ({ value: slot, title: String(slot) }));
 
 export function PanelForm({ header, schema, defaultValues, passwordHint, children, onSubmit }: PanelFormProps): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,0 @@
-export type BackupParamList = {
-  ImportSetup: undefined;
-  ExportSetup: undefined;
-  ShareWithMember: undefined;
-};

@@ -1,4 +1,0 @@
-export type SettingsParamList = {
-  About: undefined;
-  License: { licenseId: string };
-};
