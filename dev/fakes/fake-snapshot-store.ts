@@ -1,5 +1,5 @@
 import type { SnapshotStore } from '@/types/camera-capabilities';
-import { encodeBase64 } from '@/lib/camera/byte-encoding';
+import { encodeBase64 } from '@/lib/byte-encoding';
 
 export type FakeSnapshotStore = SnapshotStore & {
   /** Maps a file name to its content as a data URI. */

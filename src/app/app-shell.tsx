@@ -8,7 +8,7 @@ import { AlarmListener } from '@/features/alarm-response/alarm-listener';
 import { IncomingTextListener } from '@/features/incoming-messages/incoming-text-listener';
 import { ActivePanelContext } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { findActivePanel } from '@/lib/services/panel-query.service';
+import { findActivePanel } from '@/lib/services/panel/panel-query.service';
 import { AppearanceSync } from './appearance-sync';
 import { ClockRefresh } from './clock-refresh';
 import { RootNavigator } from './navigation/root-navigator';

@@ -5,7 +5,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { usePreferences } from '@/hooks/use-preferences';
 import { applyLanguage } from '@/lib/i18n/language';
-import { getDisplayLanguage } from '@/lib/services/preference.service';
+import { getDisplayLanguage } from '@/lib/services/settings/preference.service';
 
 /** Applies each change of the language or theme. Queries refresh at resume, so it also follows the phone's language. */
 export function AppearanceSync(): ReactNode {

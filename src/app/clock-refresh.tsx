@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { expireCommands, findNextDeadline } from '@/lib/services/command-state.service';
+import { expireCommands, findNextDeadline } from '@/lib/services/command/command-state.service';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

@@ -18,7 +18,7 @@ import { createLockTimer } from '@/features/app-lock/lock-timer';
 import { DependenciesContext } from '@/hooks/use-dependencies';
 import { prepareDatabase } from '@/lib/database/prepare-database';
 import { applyLanguage } from '@/lib/i18n/language';
-import { getDisplayLanguage, getPreferences } from '@/lib/services/preference.service';
+import { getDisplayLanguage, getPreferences } from '@/lib/services/settings/preference.service';
 import { lockApp } from '@/stores/app-lock-store';
 import { AppShell } from './app-shell';
 import { ErrorScreen } from './error-screen';

@@ -1,5 +1,5 @@
-import type { ControlStatus } from '@/lib/services/control-status.service';
-import { getControlStatus } from '@/lib/services/control-status.service';
+import type { ControlStatus } from '@/lib/services/command/control-status.service';
+import { getControlStatus } from '@/lib/services/command/control-status.service';
 import { useDatabaseQuery } from './use-database-query';
 
 export function useControlStatus(panelId: string): ControlStatus {

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { Ingestion } from '@/lib/services/message.service';
+import type { Ingestion } from '@/lib/services/message/message.service';
 import { useTranslation } from 'react-i18next';
 import { showNotice } from '@/components/ui';
 import { getEventTitle } from '@/lib/i18n/describe-event';
-import { needsAlarmResponse } from '@/lib/services/alarm.service';
-import { undoIngestion } from '@/lib/services/message.service';
+import { undoIngestion } from '@/lib/services/message/message.service';
+import { needsAlarmResponse } from '@/lib/services/panel/alarm.service';
 import { useAlarmStore } from '@/stores/alarm-store';
 import { usePanels } from './use-panels';
 import { useServiceMutation } from './use-service-mutation';

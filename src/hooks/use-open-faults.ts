@@ -1,5 +1,5 @@
-import type { OpenFault } from '@/lib/services/fault.service';
-import { listOpenFaults } from '@/lib/services/fault.service';
+import type { OpenFault } from '@/lib/services/event/fault.service';
+import { listOpenFaults } from '@/lib/services/event/fault.service';
 import { useDatabaseQuery } from './use-database-query';
 
 export function useOpenFaults(panelId: string): OpenFault[] {

@@ -1,5 +1,5 @@
 import type { Panel } from '@/lib/database/schema';
-import { listPanels } from '@/lib/services/panel-query.service';
+import { listPanels } from '@/lib/services/panel/panel-query.service';
 import { useDatabaseQuery } from './use-database-query';
 
 export function usePanels(): Panel[] {

@@ -1,4 +1,4 @@
-import { ingestConfirmation } from '@/lib/services/message.service';
+import { ingestConfirmation } from '@/lib/services/message/message.service';
 import { enqueueMessageReview } from '@/stores/message-review-store';
 import { useIngestionNotice } from './use-ingestion-notice';
 import { useServiceMutation } from './use-service-mutation';

@@ -1,5 +1,5 @@
 import type { Preferences } from '@/lib/database/schema';
-import { getPreferences } from '@/lib/services/preference.service';
+import { getPreferences } from '@/lib/services/settings/preference.service';
 import { useDatabaseQuery } from './use-database-query';
 
 export function usePreferences(): Preferences {

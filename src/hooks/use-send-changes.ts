@@ -1,12 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Database } from '@/lib/database/database';
 import type { SetupMessage } from '@/lib/protocol/setup-messages';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { hasSplitCommand } from '@/lib/protocol/setup-messages';
-import { findDraft, findLastDraftedCommand } from '@/lib/services/command-state.service';
-import { planSync, requeueRecords, sendSetupMessage } from '@/lib/services/sync.service';
+import { findDraft, findLastDraftedCommand } from '@/lib/services/command/command-state.service';
+import { planSync, requeueRecords, sendSetupMessage } from '@/lib/services/setup/sync.service';
 import { runWhenUnlocked } from '@/stores/app-lock-store';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { useMessageReviewStore } from '@/stores/message-review-store';

@@ -1,7 +1,7 @@
 import type { ControlAction } from '@/types/command';
 import type { OneKeyMode } from '@/types/panel';
 import { useTranslation } from 'react-i18next';
-import { sendControlCommand } from '@/lib/services/command.service';
+import { sendControlCommand } from '@/lib/services/command/command.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { useActivePanel } from './use-active-panel';
 import { useComposerMutation } from './use-composer-mutation';

@@ -1,5 +1,5 @@
-import type { SimStatus } from '@/lib/services/sim-status.service';
-import { getSimStatus } from '@/lib/services/sim-status.service';
+import type { SimStatus } from '@/lib/services/panel/sim-status.service';
+import { getSimStatus } from '@/lib/services/panel/sim-status.service';
 import { useDatabaseQuery } from './use-database-query';
 
 export function useSimStatus(panelId: string): SimStatus {

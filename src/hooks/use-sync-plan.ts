@@ -1,6 +1,6 @@
-import type { SyncPlan, SyncScope } from '@/lib/services/sync.service';
+import type { SyncPlan, SyncScope } from '@/lib/services/setup/sync.service';
 import { useQuery } from '@tanstack/react-query';
-import { planSync } from '@/lib/services/sync.service';
+import { planSync } from '@/lib/services/setup/sync.service';
 import { useDependencies } from './use-dependencies';
 
 /** Undefined until the first read, which is asynchronous because the split depends on the password's length. */

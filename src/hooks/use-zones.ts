@@ -1,5 +1,5 @@
 import type { Zone } from '@/lib/database/schema';
-import { listZones } from '@/lib/services/zone-query.service';
+import { listZones } from '@/lib/services/setup/zone-query.service';
 import { useDatabaseQuery } from './use-database-query';
 
 export function useZones(panelId: string): Zone[] {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { eq } from 'drizzle-orm';
 import { cameras, zones } from '@/lib/database/schema';
-import { saveEmergencyDetails } from '@/lib/services/alarm.service';
+import { saveEmergencyDetails } from '@/lib/services/panel/alarm.service';
 import { fillField, flushUpdates, launchApp, pasteAlert, pressButton, pressElement } from '../support/app-driver';
 import { DAY_MS, START_TIME } from '../support/clock';
 import { createPanelFixture } from '../support/panel-fixture';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { copyAlertLink, generateLinkToken } from '@/lib/services/alert-link.service';
+import { copyAlertLink, generateLinkToken } from '@/lib/services/message/alert-link.service';
 import { flushUpdates, launchApp, openTab, pressButton, setSwitch } from '../support/app-driver';
 import { launchLockedApp } from '../support/app-lock-driver';
 import { createPanelFixture } from '../support/panel-fixture';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { updatePreferences } from '@/lib/services/preference.service';
+import { updatePreferences } from '@/lib/services/settings/preference.service';
 import { launchApp, openTab, pressButton, setSwitch } from '../support/app-driver';
 import { launchLockedApp, launchUnlockedApp, queryLockScreen, suspendApp } from '../support/app-lock-driver';
 import { HOUR_MS } from '../support/clock';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listPanels } from '@/lib/services/panel-query.service';
+import { listPanels } from '@/lib/services/panel/panel-query.service';
 import { launchApp, openTab, pressButton, pressElement } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';
 import { editSampleSetup, SAMPLE_SETUP_TEXT } from '../support/setup-file-fixture';

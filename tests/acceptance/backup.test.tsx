@@ -1,5 +1,5 @@
 import { cleanupAsync, screen } from '@testing-library/react-native';
-import { listPanels } from '@/lib/services/panel-query.service';
+import { listPanels } from '@/lib/services/panel/panel-query.service';
 import { TEST_CAMERA_LOGIN } from '../../dev/test-logins';
 import { fillField, launchApp, openTab, pressButton, pressElement } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';

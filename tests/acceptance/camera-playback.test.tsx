@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { setAppLockEnabled, setControlOnly } from '@/lib/services/security-settings.service';
+import { setAppLockEnabled, setControlOnly } from '@/lib/services/settings/security-settings.service';
 import { advanceTime, fillField, launchApp, openTab, pressButton, setAppState } from '../support/app-driver';
 import { createCameraFixture } from '../support/camera-fixture';
 import { HOUR_MS, shiftClock } from '../support/clock';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { saveSnapshot } from '@/lib/services/camera-snapshot.service';
-import { setControlOnly } from '@/lib/services/security-settings.service';
+import { saveSnapshot } from '@/lib/services/camera/camera-snapshot.service';
+import { setControlOnly } from '@/lib/services/settings/security-settings.service';
 import { fillField, launchApp, openTab, pressButton, pressElement } from '../support/app-driver';
 import { createCameraFixture } from '../support/camera-fixture';
 import { DAY_MS, shiftClock } from '../support/clock';

@@ -1,4 +1,4 @@
-import { setControlOnly } from '@/lib/services/security-settings.service';
+import { setControlOnly } from '@/lib/services/settings/security-settings.service';
 import { fillField, launchApp, openTab, pressButton, pressElement, setSwitch } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';
 import { SAMPLE_SETUP_TEXT } from '../support/setup-file-fixture';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { TabNavigator } from '@/app/navigation/tab-navigator';
-import { setControlOnly } from '@/lib/services/security-settings.service';
+import { setControlOnly } from '@/lib/services/settings/security-settings.service';
 import { flushUpdates, launchApp, openTab, pressButton, setSwitch } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';
 import { addTestPanel, dumpDatabase } from '../support/test-dependencies';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { panels } from '@/lib/database/schema';
-import { recordEvent } from '@/lib/services/event.service';
+import { recordEvent } from '@/lib/services/event/event.service';
 import { fillField, launchApp, openTab, pressButton } from '../support/app-driver';
 import { START_TIME } from '../support/clock';
 import { createPanelFixture } from '../support/panel-fixture';

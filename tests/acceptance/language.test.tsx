@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import i18next from 'i18next';
-import { setLanguagePreference } from '@/lib/services/preference.service';
+import { setLanguagePreference } from '@/lib/services/settings/preference.service';
 import { launchApp, openTab, pressButton, pressElement, setAppState } from '../support/app-driver';
 import { launchLockedApp } from '../support/app-lock-driver';
 import { createPanelFixture } from '../support/panel-fixture';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { alertNumbers, cameras, contactIdConfigs, rfidCards, schedules } from '@/lib/database/schema';
-import { listPanels } from '@/lib/services/panel-query.service';
+import { listPanels } from '@/lib/services/panel/panel-query.service';
 import { fillField, launchApp, pressButton, pressElement } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';
 import { addTestPanel, createTestDependencies, dumpDatabase } from '../support/test-dependencies';

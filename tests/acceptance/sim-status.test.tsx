@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { callPanel } from '@/lib/services/call.service';
-import { saveTopUpDate } from '@/lib/services/sim-status.service';
+import { callPanel } from '@/lib/services/panel/call.service';
+import { saveTopUpDate } from '@/lib/services/panel/sim-status.service';
 import { launchApp, openTab, pressButton } from '../support/app-driver';
 import { DAY_MS, HOUR_MS, shiftClock, START_TIME } from '../support/clock';
 import { createPanelFixture } from '../support/panel-fixture';

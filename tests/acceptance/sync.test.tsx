@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getPanelPasswordKey } from '@/lib/services/secret.service';
+import { getPanelPasswordKey } from '@/lib/services/security/secret.service';
 import { lockApp } from '@/stores/app-lock-store';
 import { createFakeSmsComposer } from '../../dev/fakes/fake-sms-composer';
 import { advanceTime, fillField, launchApp, openTab, pressButton } from '../support/app-driver';

@@ -1,8 +1,8 @@
 import { prepareDatabase } from '@/lib/database/prepare-database';
 import { ComposerError } from '@/lib/errors';
-import { cancelDraft, expireCommands, findDraft, markDraftSent } from '@/lib/services/command-state.service';
-import { sendControlCommand } from '@/lib/services/command.service';
-import { deleteEvent } from '@/lib/services/event.service';
+import { cancelDraft, expireCommands, findDraft, markDraftSent } from '@/lib/services/command/command-state.service';
+import { sendControlCommand } from '@/lib/services/command/command.service';
+import { deleteEvent } from '@/lib/services/event/event.service';
 import { createPanelSimulator } from '../../dev/simulator/panel-simulator';
 import { TEST_PANEL } from '../../dev/test-logins';
 import { MINUTE_MS, shiftClock } from '../support/clock';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { updatePreferences } from '@/lib/services/preference.service';
+import { updatePreferences } from '@/lib/services/settings/preference.service';
 import { launchApp, setAppState } from './app-driver';
 import { shiftClock } from './clock';
 

@@ -1,6 +1,6 @@
-import { listCameras } from '@/lib/services/camera-query.service';
-import { createCamera } from '@/lib/services/camera.service';
-import { getCameraCredentialsKey } from '@/lib/services/secret.service';
+import { listCameras } from '@/lib/services/camera/camera-query.service';
+import { createCamera } from '@/lib/services/camera/camera.service';
+import { getCameraCredentialsKey } from '@/lib/services/security/secret.service';
 import { createFakeCamera } from '../../dev/camera-server/fake-camera';
 import { createFakeNetwork } from '../../dev/camera-server/fake-network';
 import { TEST_CAMERA_LOGIN } from '../../dev/test-logins';

@@ -1,8 +1,8 @@
 import { commands, events } from '@/lib/database/schema';
-import { markDraftSent } from '@/lib/services/command-state.service';
-import { sendControlCommand } from '@/lib/services/command.service';
-import { ingestMessage } from '@/lib/services/message.service';
-import { getPanel } from '@/lib/services/panel-query.service';
+import { markDraftSent } from '@/lib/services/command/command-state.service';
+import { sendControlCommand } from '@/lib/services/command/command.service';
+import { ingestMessage } from '@/lib/services/message/message.service';
+import { getPanel } from '@/lib/services/panel/panel-query.service';
 import { addTestPanel, createTestDependencies } from './test-dependencies';
 
 /** One panel, with shorthands for the service calls that most tests make. */

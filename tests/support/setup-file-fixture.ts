@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { exportSetup } from '@/lib/services/setup-export.service';
-import { importSetup, pickSetupFile } from '@/lib/services/setup-import.service';
+import { exportSetup } from '@/lib/services/backup/setup-export.service';
+import { importSetup, pickSetupFile } from '@/lib/services/backup/setup-import.service';
 
 export const SAMPLE_SETUP_TEXT = readFileSync(path.join(__dirname, '../../dev/fixtures/setup.json'), 'utf8');
 

@@ -3,7 +3,7 @@ import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import { prepareDatabase } from '@/lib/database/prepare-database';
 import { initializeI18n } from '@/lib/i18n/initialize-i18n';
-import { createPanel } from '@/lib/services/panel.service';
+import { createPanel } from '@/lib/services/panel/panel.service';
 import { createFakeCapabilities } from '../../dev/fakes/fake-capabilities';
 import { TEST_PANEL } from '../../dev/test-logins';
 

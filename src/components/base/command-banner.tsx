@@ -10,7 +10,7 @@ import { useSendCommand } from '@/hooks/use-send-command';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { getConfirmationDeadline } from '@/lib/protocol/confirmation-window';
-import { dismissCommand } from '@/lib/services/command-state.service';
+import { dismissCommand } from '@/lib/services/command/command-state.service';
 import { CONTROL_ACTIONS } from '@/types/command';
 import { PasteButton } from './paste-button';
 

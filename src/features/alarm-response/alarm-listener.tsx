@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { setActivePanel } from '@/lib/services/panel.service';
+import { setActivePanel } from '@/lib/services/panel/panel.service';
 import { useAlarmStore } from '@/stores/alarm-store';
 
 function clearAlarm(): void {

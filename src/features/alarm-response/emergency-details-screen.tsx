@@ -8,7 +8,7 @@ import { StackHeader } from '@/components/layout/stack-header';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { emergencyDetailsSchema } from '@/lib/schemas/panel';
-import { saveEmergencyDetails } from '@/lib/services/alarm.service';
+import { saveEmergencyDetails } from '@/lib/services/panel/alarm.service';
 
 export function EmergencyDetailsScreen(): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'alarmResponse.details' });

@@ -7,7 +7,7 @@ import { Button, NoticeCard, showNotice, Text } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { copyAlertLink, findLinkToken } from '@/lib/services/alert-link.service';
+import { copyAlertLink, findLinkToken } from '@/lib/services/message/alert-link.service';
 import { AutomationSteps } from './components/automation-steps';
 import { LinkSection } from './components/link-section';
 import { LinkSwitch } from './components/link-switch';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { EditedNumber } from './components/alert-number-sheet';
 import type { IconName, Tone } from '@/components/ui';
 import type { AlertNumber } from '@/lib/database/schema';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import type { AlertNumberKind } from '@/types/setup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { ListGroup, ListRow, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { isListFull } from '@/lib/schemas/alert-number';
-import { listAlertNumbers } from '@/lib/services/setup-query.service';
+import { listAlertNumbers } from '@/lib/services/setup/setup-query.service';
 import { ALERT_NUMBER_KINDS } from '@/types/setup';
 import { AlertNumberSheet } from './components/alert-number-sheet';
 

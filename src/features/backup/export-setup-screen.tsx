@@ -6,8 +6,8 @@ import { Button, Text } from '@/components/ui';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { usePanels } from '@/hooks/use-panels';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { listProfiles } from '@/lib/services/profile-query.service';
-import { exportSetup } from '@/lib/services/setup-export.service';
+import { exportSetup } from '@/lib/services/backup/setup-export.service';
+import { listProfiles } from '@/lib/services/profile/profile-query.service';
 import { FileContents } from './components/file-contents';
 
 export function ExportSetupScreen(): ReactNode {

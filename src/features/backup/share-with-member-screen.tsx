@@ -8,7 +8,7 @@ import { NoticeCard, Text } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useProfile } from '@/hooks/use-profile';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { exportSetupForMember } from '@/lib/services/setup-export.service';
+import { exportSetupForMember } from '@/lib/services/backup/setup-export.service';
 import { FileContents } from './components/file-contents';
 
 export function ShareWithMemberScreen(): ReactNode {

@@ -4,7 +4,7 @@ import type { RootStackParamList } from '@/types/routes';
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { connectToCamera } from '@/lib/services/camera-discovery.service';
+import { connectToCamera } from '@/lib/services/camera/camera-discovery.service';
 import { CameraNameForm } from './components/camera-name-form';
 import { LoginForm } from './components/login-form';
 import { ScanHeader } from './components/scan-header';

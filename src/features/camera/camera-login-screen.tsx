@@ -5,7 +5,7 @@ import { StackHeader } from '@/components/layout/stack-header';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { getUrlHost } from '@/lib/camera/camera-url';
 import { usesCredential } from '@/lib/camera/url-credentials';
-import { saveCameraLogin } from '@/lib/services/camera.service';
+import { saveCameraLogin } from '@/lib/services/camera/camera.service';
 import { LoginForm } from './components/login-form';
 import { useRouteCamera } from './hooks/use-route-camera';
 

@@ -8,7 +8,7 @@ import { StackHeader } from '@/components/layout/stack-header';
 import { Button } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { deleteCamera, updateCamera } from '@/lib/services/camera.service';
+import { deleteCamera, updateCamera } from '@/lib/services/camera/camera.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { CameraForm } from './components/camera-form';
 import { useRouteCamera } from './hooks/use-route-camera';

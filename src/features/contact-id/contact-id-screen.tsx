@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ContactIdFormValues, ContactIdValues } from '@/lib/schemas/contact-id';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,8 +16,8 @@ import { useSendChanges } from '@/hooks/use-send-changes';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useSetupTemplate } from '@/hooks/use-setup-template';
 import { contactIdFormSchema } from '@/lib/schemas/contact-id';
-import { saveContactIdConfig } from '@/lib/services/contact-id.service';
-import { findContactIdConfig } from '@/lib/services/setup-query.service';
+import { saveContactIdConfig } from '@/lib/services/setup/contact-id.service';
+import { findContactIdConfig } from '@/lib/services/setup/setup-query.service';
 import { EventCodeList } from './components/event-code-list';
 
 const NEW_CONFIG: ContactIdValues = { enabled: true, centreNumber: '', account: '', cycleHours: 24 };

@@ -9,7 +9,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { usePanels } from '@/hooks/use-panels';
 import { usePasteReply } from '@/hooks/use-paste-reply';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { cancelDraft, findDraft, markDraftSent } from '@/lib/services/command-state.service';
+import { cancelDraft, findDraft, markDraftSent } from '@/lib/services/command/command-state.service';
 
 function SentQuestion({ draft }: { draft: Command }): ReactNode {
   const { t } = useTranslation();

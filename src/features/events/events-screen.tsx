@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { HistoryEntry, HistoryFilter } from '@/lib/services/history-query.service';
+import type { HistoryEntry, HistoryFilter } from '@/lib/services/event/history-query.service';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

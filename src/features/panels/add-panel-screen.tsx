@@ -8,7 +8,7 @@ import { Button } from '@/components/ui';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { DEFAULT_PROFILE } from '@/lib/protocol/built-in-profiles';
 import { newPanelSchema } from '@/lib/schemas/panel';
-import { createPanel } from '@/lib/services/panel.service';
+import { createPanel } from '@/lib/services/panel/panel.service';
 import { PanelForm } from './components/panel-form';
 
 const DEFAULT_VALUES: PanelInput = { name: '', simNumber: '', password: '', userSlot: 1, profileId: DEFAULT_PROFILE.id };

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { editedPanelSchema } from '@/lib/schemas/panel';
-import { deletePanel, updatePanel } from '@/lib/services/panel.service';
+import { deletePanel, updatePanel } from '@/lib/services/panel/panel.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { PanelForm } from './components/panel-form';
 

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui';
 import { usePanels } from '@/hooks/use-panels';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { newPanelSchema } from '@/lib/schemas/panel';
-import { savePassword } from '@/lib/services/password.service';
+import { savePassword } from '@/lib/services/security/password.service';
 import { usePasswordRequestStore } from '@/stores/password-request-store';
 
 const passwordFormSchema = newPanelSchema.pick({ password: true });

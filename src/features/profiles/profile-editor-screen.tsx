@@ -16,7 +16,7 @@ import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { getProfileName } from '@/lib/i18n/describe-profile';
 import { isBuiltInProfile } from '@/lib/protocol/built-in-profiles';
 import { profileDetailsSchema } from '@/lib/schemas/profile';
-import { createCopyName, saveProfile } from '@/lib/services/profile.service';
+import { createCopyName, saveProfile } from '@/lib/services/profile/profile.service';
 import { SETUP_ACTIONS } from '@/types/command';
 import { ZONE_ATTRIBUTES } from '@/types/zone';
 import { TemplateRow } from './components/template-row';

@@ -10,7 +10,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useProfile } from '@/hooks/use-profile';
 import { describeProfileOrigin, getProfileName } from '@/lib/i18n/describe-profile';
 import { isBuiltInProfile } from '@/lib/protocol/built-in-profiles';
-import { listProfiles } from '@/lib/services/profile-query.service';
+import { listProfiles } from '@/lib/services/profile/profile-query.service';
 import { ProfileLinks } from './components/profile-links';
 import { ProfileSheet } from './components/profile-sheet';
 

@@ -11,7 +11,7 @@ import { useActivePanel } from '@/hooks/use-active-panel';
 import { useProfile } from '@/hooks/use-profile';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { getProfileName } from '@/lib/i18n/describe-profile';
-import { removePhrase } from '@/lib/services/taught-phrase.service';
+import { removePhrase } from '@/lib/services/profile/taught-phrase.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { getMeaningAppearance } from './phrase-appearance';
 

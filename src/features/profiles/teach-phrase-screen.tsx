@@ -9,7 +9,7 @@ import { StackHeader } from '@/components/layout/stack-header';
 import { EmptyState } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDependencies } from '@/hooks/use-dependencies';
-import { findEvent } from '@/lib/services/event.service';
+import { findEvent } from '@/lib/services/event/event.service';
 import { TeachingForm } from './components/teaching-form';
 
 export function TeachPhraseScreen(): ReactNode {

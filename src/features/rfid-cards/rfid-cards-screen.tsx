@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { RfidCard } from '@/lib/database/schema';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeSyncStatus } from '@/components/base/setup/record-status';
@@ -12,7 +12,7 @@ import { StackHeader } from '@/components/layout/stack-header';
 import { ListGroup, ListRow, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { listRfidCards } from '@/lib/services/setup-query.service';
+import { listRfidCards } from '@/lib/services/setup/setup-query.service';
 import { RFID_SLOTS } from '@/types/setup';
 import { RfidCardSheet } from './components/rfid-card-sheet';
 

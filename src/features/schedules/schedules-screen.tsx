@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Schedule } from '@/lib/database/schema';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ARM_STATE_ICONS } from '@/components/base/arm-state-icons';
@@ -14,7 +14,7 @@ import { IconButton, ListGroup, ListRow, Section, showNotice } from '@/component
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSetupLabels } from '@/hooks/use-setup-labels';
-import { listSchedules } from '@/lib/services/setup-query.service';
+import { listSchedules } from '@/lib/services/setup/setup-query.service';
 import { SCHEDULE_POSITIONS } from '@/types/setup';
 import { ScheduleSheet } from './components/schedule-sheet';
 import { WeekGrid } from './components/week-grid';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { SetupMessage } from '@/lib/protocol/setup-messages';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useTranslation } from 'react-i18next';
 import { SyncButton } from '@/components/base/setup/sync-button';
 import { SyncNotices } from '@/components/base/setup/sync-notices';

@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { SubmitIntent } from './components/zone-form';
 import type { ZoneValues } from '@/lib/schemas/zone';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import type { RootStackParamList } from '@/types/routes';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { useAnnounceOnChange } from '@/hooks/use-announce-on-change';
 import { useSendChanges } from '@/hooks/use-send-changes';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useZones } from '@/hooks/use-zones';
-import { saveZone } from '@/lib/services/zone.service';
+import { saveZone } from '@/lib/services/setup/zone.service';
 import { ZoneForm } from './components/zone-form';
 
 export function ZoneEditScreen(): ReactNode {

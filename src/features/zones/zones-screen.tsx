@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Zone } from '@/lib/database/schema';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import type { Cryptography, DigestAlgorithm } from '@/types/capabilities';
-import { encodeBase64, encodeHex, encodeUtf8 } from './byte-encoding';
+import { encodeBase64, encodeHex, encodeUtf8 } from '@/lib/byte-encoding';
 
 export type Login = {
   username: string;

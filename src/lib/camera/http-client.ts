@@ -1,6 +1,6 @@
 import type { Login } from './http-authentication';
 import type { Capabilities } from '@/types/capabilities';
-import { concatenateBytes } from './byte-encoding';
+import { concatenateBytes } from '@/lib/byte-encoding';
 import { CameraError } from './camera-error';
 import { createAuthorization, selectChallenge } from './http-authentication';
 

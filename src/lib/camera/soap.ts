@@ -3,7 +3,7 @@ import type { HttpRequest, HttpResponse } from './http-client';
 import type { Cryptography } from '@/types/capabilities';
 import { XMLParser } from 'fast-xml-parser';
 import * as z from 'zod/v3';
-import { concatenateBytes, encodeBase64, encodeUtf8 } from './byte-encoding';
+import { concatenateBytes, encodeBase64, encodeUtf8 } from '@/lib/byte-encoding';
 import { CameraError } from './camera-error';
 import { assertSuccessStatus } from './http-client';
 

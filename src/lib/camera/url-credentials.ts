@@ -1,5 +1,5 @@
 import type { CameraUrl } from './camera-url';
-import { encodeHex, encodeUtf8 } from './byte-encoding';
+import { encodeHex, encodeUtf8 } from '@/lib/byte-encoding';
 import { decodeUrlComponent, formatCameraUrl, parseValidCameraUrl } from './camera-url';
 
 /** An empty string stands for a value that the camera does not use. */

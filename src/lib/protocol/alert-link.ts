@@ -1,4 +1,4 @@
-import { encodeHex } from '@/lib/camera/byte-encoding';
+import { encodeHex } from '@/lib/byte-encoding';
 import { PASSWORD_MASK } from './redaction';
 
 export type AlertLink = {

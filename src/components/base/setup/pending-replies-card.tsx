@@ -8,7 +8,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { usePasteReply } from '@/hooks/use-paste-reply';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { getConfirmationDeadline } from '@/lib/protocol/confirmation-window';
-import { expireSetupCommands, listOpenSetupCommands } from '@/lib/services/sync.service';
+import { expireSetupCommands, listOpenSetupCommands } from '@/lib/services/setup/sync.service';
 
 function CountdownCard({ panelId, deadlines }: { panelId: string; deadlines: number[] }): ReactNode {
   const { t } = useTranslation();

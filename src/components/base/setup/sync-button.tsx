@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useSendChanges } from '@/hooks/use-send-changes';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { SyncPlan, SyncScope } from '@/lib/services/sync.service';
+import type { SyncPlan, SyncScope } from '@/lib/services/setup/sync.service';
 import { useTranslation } from 'react-i18next';
 import { SmsUnavailableNotice } from '@/components/base/sms-unavailable-notice';
 import { NoticeCard, Text } from '@/components/ui';

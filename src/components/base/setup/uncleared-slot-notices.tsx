@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import type { SlotRecord } from '@/lib/protocol/setup-record';
-import type { SyncScope } from '@/lib/services/sync.service';
+import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useTranslation } from 'react-i18next';
 import { Button, NoticeCard, Text } from '@/components/ui';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useSetupLabels } from '@/hooks/use-setup-labels';
-import { listUnclearedSlots } from '@/lib/services/setup-query.service';
-import { markSlotCleared } from '@/lib/services/sync.service';
+import { listUnclearedSlots } from '@/lib/services/setup/setup-query.service';
+import { markSlotCleared } from '@/lib/services/setup/sync.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 
 function UnclearedSlotNotice({ slot }: { slot: SlotRecord }): ReactNode {

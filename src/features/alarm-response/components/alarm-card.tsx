@@ -7,7 +7,7 @@ import { useActivePanel } from '@/hooks/use-active-panel';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { findNewestAlarm, isRecentAlarm } from '@/lib/services/alarm.service';
+import { findNewestAlarm, isRecentAlarm } from '@/lib/services/panel/alarm.service';
 
 /** Names the panel, and the sensor and time of its newest alarm. */
 export function AlarmCard(): ReactNode {

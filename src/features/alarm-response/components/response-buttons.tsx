@@ -8,8 +8,8 @@ import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSendCommand } from '@/hooks/use-send-command';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { callPanel, dialNumber } from '@/lib/services/call.service';
-import { listCameras } from '@/lib/services/camera-query.service';
+import { listCameras } from '@/lib/services/camera/camera-query.service';
+import { callPanel, dialNumber } from '@/lib/services/panel/call.service';
 
 function CameraTile(): ReactNode {
   const { t } = useTranslation();

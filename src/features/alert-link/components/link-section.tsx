@@ -4,7 +4,7 @@ import { Button, Card, Section, showNotice, Text } from '@/components/ui';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { formatAlertLink } from '@/lib/protocol/alert-link';
 import { PASSWORD_MASK } from '@/lib/protocol/redaction';
-import { generateLinkToken } from '@/lib/services/alert-link.service';
+import { generateLinkToken } from '@/lib/services/message/alert-link.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 
 export function LinkSection({ panelId }: { panelId: string }): ReactNode {

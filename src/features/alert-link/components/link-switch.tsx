@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, SwitchRow } from '@/components/ui';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { deleteLinkToken, generateLinkToken } from '@/lib/services/alert-link.service';
+import { deleteLinkToken, generateLinkToken } from '@/lib/services/message/alert-link.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 
 export function LinkSwitch({ panelId, isEnabled }: { panelId: string; isEnabled: boolean }): ReactNode {

@@ -11,7 +11,7 @@ import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useSetupTemplate } from '@/hooks/use-setup-template';
 import { createAlertNumberFormSchema, isListFull } from '@/lib/schemas/alert-number';
-import { addAlertNumber, deleteAlertNumber, updateAlertNumber } from '@/lib/services/alert-number.service';
+import { addAlertNumber, deleteAlertNumber, updateAlertNumber } from '@/lib/services/setup/alert-number.service';
 
 export type EditedNumber = {
   kind: AlertNumberKind;

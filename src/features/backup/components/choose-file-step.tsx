@@ -9,7 +9,7 @@ import { Button, EmptyState, Text } from '@/components/ui';
 import { useAnnounceOnChange } from '@/hooks/use-announce-on-change';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { describeError } from '@/lib/i18n/describe-error';
-import { pickSetupFile } from '@/lib/services/setup-import.service';
+import { pickSetupFile } from '@/lib/services/backup/setup-import.service';
 
 type ChooseFileStepProps = {
   /** `setup` is null if the user cancelled the picker. */

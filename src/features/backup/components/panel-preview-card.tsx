@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import type { PanelSetup } from '@/lib/schemas/setup-file';
-import type { PanelMatch } from '@/lib/services/setup-import.service';
+import type { PanelMatch } from '@/lib/services/backup/setup-import.service';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Chip, RowContent, Text } from '@/components/ui';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { MissingPasswords } from '@/lib/services/missing-password.service';
+import type { MissingPasswords } from '@/lib/services/backup/missing-password.service';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
 import { Button, ListGroup, ListRow, NoticeCard, Section } from '@/components/ui';
 import { useDependencies } from '@/hooks/use-dependencies';
-import { listMissingPasswords } from '@/lib/services/missing-password.service';
+import { listMissingPasswords } from '@/lib/services/backup/missing-password.service';
 import { requestPassword } from '@/stores/password-request-store';
 
 function MissingPasswordList({ panels, cameras }: MissingPasswords): ReactNode {

@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/layout/stack-header';
 import { Button, ListGroup, ListRow, Section, Text } from '@/components/ui';
 import { usePanels } from '@/hooks/use-panels';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { importSetup, matchPanels, omitSkippedPanels } from '@/lib/services/setup-import.service';
+import { importSetup, matchPanels, omitSkippedPanels } from '@/lib/services/backup/setup-import.service';
 import { joinNames } from '../join-names';
 import { PanelPreviewCard } from './panel-preview-card';
 

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import type { PlaybackState } from '@/lib/services/camera-playback.service';
+import type { PlaybackState } from '@/lib/services/camera/camera-playback.service';
 import type { CameraPlayerHandle } from '@/types/camera-capabilities';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { SnapshotRequest } from '@/lib/services/camera-snapshot.service';
+import type { SnapshotRequest } from '@/lib/services/camera/camera-snapshot.service';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionTile } from '@/components/base/action-tile';
 import { showNotice } from '@/components/ui';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { saveSnapshot, shareSnapshot } from '@/lib/services/camera-snapshot.service';
+import { saveSnapshot, shareSnapshot } from '@/lib/services/camera/camera-snapshot.service';
 
 export function SnapshotButtons({ createRequest }: { createRequest: () => SnapshotRequest }): ReactNode {
   const { t } = useTranslation();

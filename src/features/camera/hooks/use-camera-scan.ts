@@ -1,8 +1,8 @@
 import type { DiscoveredDevice } from '@/lib/camera/scanner';
-import type { ScanOutcome } from '@/lib/services/camera-discovery.service';
+import type { ScanOutcome } from '@/lib/services/camera/camera-discovery.service';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDependencies } from '@/hooks/use-dependencies';
-import { scanForCameras } from '@/lib/services/camera-discovery.service';
+import { scanForCameras } from '@/lib/services/camera/camera-discovery.service';
 
 export type ScanStatus = 'scanning' | 'completed' | 'nothingFound' | 'cancelled' | 'noWifi' | 'failed';
 

@@ -1,9 +1,9 @@
-import type { PlaybackState } from '@/lib/services/camera-playback.service';
+import type { PlaybackState } from '@/lib/services/camera/camera-playback.service';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useDependencies } from '@/hooks/use-dependencies';
-import { startPlayback } from '@/lib/services/camera-playback.service';
+import { startPlayback } from '@/lib/services/camera/camera-playback.service';
 import { useIsAppLocked } from '@/stores/app-lock-store';
 
 const INITIAL_STATE: PlaybackState = { status: 'connecting' };

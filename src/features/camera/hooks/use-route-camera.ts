@@ -3,7 +3,7 @@ import type { Camera } from '@/lib/database/schema';
 import type { RootStackParamList } from '@/types/routes';
 import { useRoute } from '@react-navigation/native';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { findCamera } from '@/lib/services/camera-query.service';
+import { findCamera } from '@/lib/services/camera/camera-query.service';
 
 /** Returns the camera of the route's `cameraId`, or null while the screen of a deleted camera is closing. */
 export function useRouteCamera(): Camera | null {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ControlStatus } from '@/lib/services/control-status.service';
+import type { ControlStatus } from '@/lib/services/command/control-status.service';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionTile } from '@/components/base/action-tile';

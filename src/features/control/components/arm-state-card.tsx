@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Tone } from '@/components/ui';
 import type { PanelEvent } from '@/lib/database/schema';
 import type { TranslationKey } from '@/lib/i18n/translation-key';
-import type { ControlStatus } from '@/lib/services/control-status.service';
+import type { ControlStatus } from '@/lib/services/command/control-status.service';
 import type { ArmState } from '@/types/panel';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import type { OpenFault } from '@/lib/services/fault.service';
+import type { OpenFault } from '@/lib/services/event/fault.service';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useOpenFaults } from '@/hooks/use-open-faults';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useZones } from '@/hooks/use-zones';
-import { markFaultFixed } from '@/lib/services/fault.service';
+import { markFaultFixed } from '@/lib/services/event/fault.service';
 
 function describeDuration(minuteCount: number, t: TFunction): string {
   const hours = Math.floor(minuteCount / 60);

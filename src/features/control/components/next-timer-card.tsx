@@ -5,7 +5,7 @@ import { Badge, NoticeCard } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { getNextTimerAction } from '@/lib/services/setup-query.service';
+import { getNextTimerAction } from '@/lib/services/setup/setup-query.service';
 
 export function NextTimerCard(): ReactNode {
   const { t } = useTranslation();

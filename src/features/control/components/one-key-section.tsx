@@ -4,7 +4,7 @@ import { SelectField } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useSendCommand } from '@/hooks/use-send-command';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { setOneKeyMode } from '@/lib/services/panel.service';
+import { setOneKeyMode } from '@/lib/services/panel/panel.service';
 import { ONE_KEY_MODES } from '@/types/panel';
 
 export function OneKeySection(): ReactNode {

@@ -6,7 +6,7 @@ import { useActivePanel } from '@/hooks/use-active-panel';
 import { useOpenFaults } from '@/hooks/use-open-faults';
 import { usePanels } from '@/hooks/use-panels';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { setActivePanel } from '@/lib/services/panel.service';
+import { setActivePanel } from '@/lib/services/panel/panel.service';
 
 function FaultBadge({ panelId }: { panelId: string }): ReactNode {
   const { t } = useTranslation();

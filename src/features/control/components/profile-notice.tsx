@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, NoticeCard } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { dismissProfileNotice } from '@/lib/services/panel.service';
+import { dismissProfileNotice } from '@/lib/services/panel/panel.service';
 
 export function ProfileNotice(): ReactNode {
   const { t } = useTranslation();

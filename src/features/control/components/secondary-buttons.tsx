@@ -5,7 +5,7 @@ import { ActionTile } from '@/components/base/action-tile';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useSendCommand } from '@/hooks/use-send-command';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { callPanel } from '@/lib/services/call.service';
+import { callPanel } from '@/lib/services/panel/call.service';
 
 export function SecondaryButtons(): ReactNode {
   const { t } = useTranslation();

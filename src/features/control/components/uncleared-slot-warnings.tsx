@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { listUnclearedSlots } from '@/lib/services/setup-query.service';
+import { listUnclearedSlots } from '@/lib/services/setup/setup-query.service';
 
 const WARNINGS = [
   { action: 'schedSet', routeName: 'Schedules' },

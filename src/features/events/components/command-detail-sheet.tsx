@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, Sheet } from '@/components/ui';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { findCommand } from '@/lib/services/history-query.service';
+import { findCommand } from '@/lib/services/event/history-query.service';
 import { getCommandAppearance } from '../command-appearance';
 import { DetailRow } from './detail-row';
 

@@ -8,7 +8,7 @@ import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { getEventTitle } from '@/lib/i18n/describe-event';
-import { deleteEvent, findEvent } from '@/lib/services/event.service';
+import { deleteEvent, findEvent } from '@/lib/services/event/event.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { EventDetails } from './event-details';
 import { TimeCorrectionForm } from './time-correction-form';

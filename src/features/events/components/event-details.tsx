@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/ui';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { getEventText } from '@/lib/i18n/describe-event';
-import { findCommand } from '@/lib/services/history-query.service';
+import { findCommand } from '@/lib/services/event/history-query.service';
 import { DetailRow } from './detail-row';
 
 function AnsweredCommandRow({ commandId }: { commandId: string }): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Option } from '@/components/ui';
-import type { HistoryFilter } from '@/lib/services/history-query.service';
+import type { HistoryFilter } from '@/lib/services/event/history-query.service';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';

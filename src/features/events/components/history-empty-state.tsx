@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { HistoryQuery } from '@/lib/services/history.service';
+import type { HistoryQuery } from '@/lib/services/event/history.service';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '@/components/ui';
 

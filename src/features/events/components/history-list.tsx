@@ -1,6 +1,6 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import type { HistoryEntry } from '@/lib/services/history-query.service';
+import type { HistoryEntry } from '@/lib/services/event/history-query.service';
 import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import type { EventIcon } from '@/components/base/event-appearance';
-import type { HistoryEntry } from '@/lib/services/history-query.service';
+import type { HistoryEntry } from '@/lib/services/event/history-query.service';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

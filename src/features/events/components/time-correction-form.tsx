@@ -7,7 +7,7 @@ import { Button, showNotice } from '@/components/ui';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { UserFacingError } from '@/lib/errors';
 import { describeError } from '@/lib/i18n/describe-error';
-import { correctEventTime } from '@/lib/services/event.service';
+import { correctEventTime } from '@/lib/services/event/event.service';
 
 export function TimeCorrectionForm({ event, onClose }: { event: PanelEvent; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

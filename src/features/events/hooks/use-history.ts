@@ -1,9 +1,9 @@
-import type { HistoryCursor, HistoryEntry } from '@/lib/services/history-query.service';
-import type { HistoryQuery } from '@/lib/services/history.service';
+import type { HistoryCursor, HistoryEntry } from '@/lib/services/event/history-query.service';
+import type { HistoryQuery } from '@/lib/services/event/history.service';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useDependencies } from '@/hooks/use-dependencies';
-import { readHistoryPage } from '@/lib/services/history.service';
+import { readHistoryPage } from '@/lib/services/event/history.service';
 
 type History = {
   /** Undefined until the first page is read. */

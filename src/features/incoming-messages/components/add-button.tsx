@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useIngestionNotice } from '@/hooks/use-ingestion-notice';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { ingestMessage } from '@/lib/services/message.service';
+import { ingestMessage } from '@/lib/services/message/message.service';
 import { closeMessageReview, useMessageReviewStore } from '@/stores/message-review-store';
 
 type AddButtonProps = {

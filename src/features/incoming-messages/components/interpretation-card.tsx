@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { MessagePreview } from '@/lib/services/message.service';
+import type { MessagePreview } from '@/lib/services/message/message.service';
 import { useTranslation } from 'react-i18next';
 import { getEventAppearance } from '@/components/base/event-appearance';
 import { Card, RowContent, Text } from '@/components/ui';

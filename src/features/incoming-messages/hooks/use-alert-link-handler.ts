@@ -1,7 +1,7 @@
 import { useIngestionNotice } from '@/hooks/use-ingestion-notice';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { parseAlertLink } from '@/lib/protocol/alert-link';
-import { ingestAlertLink } from '@/lib/services/alert-link.service';
+import { ingestAlertLink } from '@/lib/services/message/alert-link.service';
 import { enqueueMessageReview } from '@/stores/message-review-store';
 
 /** Returns a function that records the text of an alert link, and otherwise opens the paste sheet with it. */

@@ -1,10 +1,10 @@
-import type { IncomingMessage } from '@/lib/services/message-validation.service';
-import type { MessagePreview } from '@/lib/services/message.service';
+import type { IncomingMessage } from '@/lib/services/message/message-validation.service';
+import type { MessagePreview } from '@/lib/services/message/message.service';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { UserFacingError } from '@/lib/errors';
 import { describeError } from '@/lib/i18n/describe-error';
-import { previewMessage } from '@/lib/services/message.service';
+import { previewMessage } from '@/lib/services/message/message.service';
 
 type PreviewResult = {
   preview?: MessagePreview;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/ui';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { describeArmText, describeProfileOrigin, getProfileName } from '@/lib/i18n/describe-profile';
-import { listProfiles } from '@/lib/services/profile-query.service';
+import { listProfiles } from '@/lib/services/profile/profile-query.service';
 
 type ProfileFieldProps = {
   profileId: string;

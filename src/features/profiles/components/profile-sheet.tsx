@@ -7,8 +7,8 @@ import { usePanels } from '@/hooks/use-panels';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { describeProfileOrigin, getProfileName } from '@/lib/i18n/describe-profile';
 import { isBuiltInProfile } from '@/lib/protocol/built-in-profiles';
-import { updatePanel } from '@/lib/services/panel.service';
-import { deleteProfile, duplicateProfile } from '@/lib/services/profile.service';
+import { updatePanel } from '@/lib/services/panel/panel.service';
+import { deleteProfile, duplicateProfile } from '@/lib/services/profile/profile.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { ProfileLinks } from './profile-links';
 

@@ -9,7 +9,7 @@ import { Button, Card, FieldMessage, SelectField, showNotice, Text } from '@/com
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useZones } from '@/hooks/use-zones';
 import { getEventTitle } from '@/lib/i18n/describe-event';
-import { teachPhrase } from '@/lib/services/taught-phrase.service';
+import { teachPhrase } from '@/lib/services/profile/taught-phrase.service';
 import { MeaningPicker } from './meaning-picker';
 
 /** The meanings that can be about one zone. */

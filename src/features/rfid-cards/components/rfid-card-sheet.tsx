@@ -12,7 +12,7 @@ import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useSetupTemplate } from '@/hooks/use-setup-template';
 import { rfidCardSchema } from '@/lib/schemas/rfid-card';
 import { createSendableNameSchema } from '@/lib/schemas/setup-name';
-import { deleteRfidCard, saveRfidCard } from '@/lib/services/rfid-card.service';
+import { deleteRfidCard, saveRfidCard } from '@/lib/services/setup/rfid-card.service';
 import { RFID_ZONE_INDEXES } from '@/types/setup';
 
 type RfidCardSheetProps = {

@@ -13,7 +13,7 @@ import { useSetupLabels } from '@/hooks/use-setup-labels';
 import { useSetupTemplate } from '@/hooks/use-setup-template';
 import { findOverlappingSchedule } from '@/lib/protocol/schedule-periods';
 import { scheduleFieldsSchema } from '@/lib/schemas/schedule';
-import { deleteSchedule, saveSchedule } from '@/lib/services/schedule.service';
+import { deleteSchedule, saveSchedule } from '@/lib/services/setup/schedule.service';
 import { DAY_MASKS, SCHEDULE_MODES } from '@/types/setup';
 import { DaysField, TimeField } from './schedule-fields';
 

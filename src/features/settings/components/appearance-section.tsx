@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, Section } from '@/components/ui';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { setLanguagePreference, setThemePreference } from '@/lib/services/preference.service';
+import { setLanguagePreference, setThemePreference } from '@/lib/services/settings/preference.service';
 import { LANGUAGES, THEME_PREFERENCES } from '@/types/preferences';
 import { OptionRow } from './option-row';
 

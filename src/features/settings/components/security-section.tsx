@@ -4,7 +4,7 @@ import { ListGroup, NoticeCard, Section, SwitchRow } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { setAppLockEnabled, setControlOnly } from '@/lib/services/security-settings.service';
+import { setAppLockEnabled, setControlOnly } from '@/lib/services/settings/security-settings.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { useIsPasscodeMissing } from '../hooks/use-is-passcode-missing';
 

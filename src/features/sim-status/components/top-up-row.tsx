@@ -7,7 +7,7 @@ import { Button, ListRow, Sheet } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { saveTopUpDate } from '@/lib/services/sim-status.service';
+import { saveTopUpDate } from '@/lib/services/panel/sim-status.service';
 
 const SUGGESTED_TOP_UP_INTERVAL_MONTHS = 3;
 
