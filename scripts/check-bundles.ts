@@ -42,9 +42,9 @@ function checkSize(platform: Platform, { bundle, assets }: ExportedFiles): void 
 function printInstructionSizes({ sources, mappings }: SourceMap): void {
   const packageNames = sources.map(source => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? 'nightlatch');
   const segments = decode(mappings)[0] ?? [];
-  const byteCounts = new Map<string | undefined, number>();
+  const byteCounts = new Map<string, number>();
   for (const [segmentIndex, [offset, sourceIndex = -1]] of segments.entries()) {
-    const packageName = packageNames[sourceIndex];
+    const packageName = packageNames[sourceIndex] ?? '(unmapped)';
     const nextOffset = segments[segmentIndex + 1]?.[0] ?? offset;
     byteCounts.set(packageName, (byteCounts.get(packageName) ?? 0) + nextOffset - offset);
   }
