@@ -15,6 +15,8 @@ export function launchBrowser(): Promise<Browser> {
 /** Opens the dev entry with no data, in a phone-sized viewport. */
 export async function openApp(browser: Browser, url: string, options: BrowserContextOptions = {}): Promise<Page> {
   const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-GB', ...options });
+  // Without its WebSocket, Metro cannot reload the page when a file is saved.
+  await page.routeWebSocket(/.*/, () => {});
   await page.goto(url, { timeout: BUNDLE_TIMEOUT_MS });
   await page.getByRole('tablist').waitFor({ timeout: BUNDLE_TIMEOUT_MS });
   return page;
