@@ -153,6 +153,7 @@ CREATE TABLE `schedules` (
 	`disarmTime` text NOT NULL,
 	`mode` text NOT NULL,
 	`enabled` integer NOT NULL,
+	`previousTimes` text DEFAULT '[]' NOT NULL,
 	`syncStatus` text DEFAULT 'unsent' NOT NULL,
 	`syncAttempt` text,
 	`mayBeOnPanel` integer DEFAULT false NOT NULL,
