@@ -1,12 +1,14 @@
 import { EventEmitter } from 'node:events';
 import { render } from '@testing-library/react-native';
 import { Directory, File } from 'expo-file-system';
+import { useKeepAwake } from 'expo-keep-awake';
 import { LibVlcPlayerView } from 'expo-libvlc-player';
 import { useVideoPlayer } from 'expo-video';
 import { CameraPlayer } from './camera-player';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock('expo-libvlc-player', () => ({ LibVlcPlayerView: jest.fn(() => null) }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-file-system', () => ({ Directory: jest.fn(), File: class {}, Paths: {} }));
 
@@ -74,6 +76,12 @@ describe('libVLC', () => {
     renderVlcPlayer();
 
     expect(useVideoPlayer).not.toHaveBeenCalled();
+  });
+
+  it('keeps the screen on', () => {
+    renderVlcPlayer();
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it.each([['RTSP authentication', 'login'], ['Connection failed', 'connection']])('reports the dialog %j as %s', (title, expectedFailure) => {

@@ -1,20 +1,8 @@
 import type { FileTransfer } from '@/types/capabilities';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-
-/**
- * Deletes the previously shared file. It cannot be deleted when `shareAsync` resolves, because on
- * Android the receiving app may read it later.
- */
-function createEmptyShareDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'shared-files');
-  if (directory.exists) {
-    directory.delete();
-  }
-  directory.create();
-  return directory;
-}
+import { createEmptyCacheDirectory } from './cache-directory';
 
 export const fileTransfer: FileTransfer = {
   async pickFile() {
@@ -32,9 +20,9 @@ export const fileTransfer: FileTransfer = {
     };
   },
   async shareFile({ name, mimeType, text }) {
-    const file = new File(createEmptyShareDirectory(), name);
+    // The file stays until the next share, because an Android app may read it after `shareAsync` resolves.
+    const file = new File(createEmptyCacheDirectory('shared-files'), name);
     file.write(text);
-    // Without `anchor`, expo-sharing attaches the iPad popover to the bottom centre of the screen.
     await shareAsync(file.uri, { mimeType });
   },
 };

@@ -1,7 +1,9 @@
+import { checkLocalNetworkAccess } from '@generac/react-native-local-network-permission';
 import { configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { localNetwork } from './local-network';
 
-jest.mock('@generac/react-native-local-network-permission', () => ({}));
+jest.mock('@generac/react-native-local-network-permission', () => ({ checkLocalNetworkAccess: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), refresh: jest.fn() }));
 
 it.each(['wifi', 'ethernet'])('returns the subnet on %s', async (type) => {
@@ -32,4 +34,23 @@ it.each([
   refresh.mockResolvedValue(state);
 
   expect(await localNetwork.getSubnet()).toBeNull();
+});
+
+it('reports a granted permission without a delay', async () => {
+  checkLocalNetworkAccess.mockResolvedValue(true);
+
+  expect(await localNetwork.requestPermission()).toBe(true);
+});
+
+it.each([true, false])('reports the answer %s to a prompt, not the denial that precedes it', async (isGranted) => {
+  checkLocalNetworkAccess.mockResolvedValue(false);
+  AppState.currentState = 'inactive';
+  const permission = localNetwork.requestPermission();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  checkLocalNetworkAccess.mockResolvedValue(isGranted);
+  AppState.currentState = 'active';
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await permission).toBe(isGranted);
 });

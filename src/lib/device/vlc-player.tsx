@@ -1,9 +1,12 @@
+import type { Directory } from 'expo-file-system';
 import type { Dialog, LibVlcPlayerViewRef } from 'expo-libvlc-player';
 import type { ReactNode } from 'react';
 import type { CameraPlayerProps } from '@/types/camera-capabilities';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
+import { useKeepAwake } from 'expo-keep-awake';
 import { LibVlcPlayerView } from 'expo-libvlc-player';
 import { useImperativeHandle, useRef } from 'react';
+import { createEmptyCacheDirectory } from './cache-directory';
 
 /** The native view creates no player if its options are empty, and a new one whenever they change. */
 const VLC_OPTIONS = ['--rtsp-tcp'];
@@ -25,11 +28,7 @@ async function waitForFile(directory: Directory): Promise<File> {
 }
 
 async function captureFrame(view: LibVlcPlayerViewRef | null): Promise<Uint8Array> {
-  const directory = new Directory(Paths.cache, 'vlc-snapshot');
-  if (directory.exists) {
-    directory.delete();
-  }
-  directory.create();
+  const directory = createEmptyCacheDirectory('vlc-snapshot');
   // Android crashes unless this is the plain path of an existing directory.
   await view?.snapshot(decodeURIComponent(new URL(directory.uri).pathname));
   const file = await waitForFile(directory);
@@ -39,6 +38,8 @@ async function captureFrame(view: LibVlcPlayerViewRef | null): Promise<Uint8Arra
 export function VlcPlayer({ ref, source, isMuted, onProgress, onFailure }: CameraPlayerProps): ReactNode {
   const viewRef = useRef<LibVlcPlayerViewRef>(null);
   useImperativeHandle(ref, () => ({ captureFrame: () => captureFrame(viewRef.current) }), []);
+  // Unlike expo-video, this library lets the screen turn off during playback.
+  useKeepAwake();
 
   function handleError({ error }: { error: string }): void {
     // A failed snapshot raises the same event, while playback continues.
@@ -47,7 +48,7 @@ export function VlcPlayer({ ref, source, isMuted, onProgress, onFailure }: Camer
     }
   }
 
-  // Login and error dialogs raise the same event. Their text is never shown, because it can contain the URL.
+  // Login and error dialogs raise the same event. After a 401 response, the title is "RTSP authentication".
   function handleDialog({ title }: Dialog): void {
     onFailure(/authentication/i.test(title) ? 'login' : 'connection');
   }
