@@ -10,6 +10,7 @@ const INTENT_RESET = `
 /**
  * Android recreates an activity with the intent that first launched it, and expo-linking and expo-sharing
  * report that intent as new. Without this reset, an old alert link would record "armed" at the current time.
+ * A link or share that causes the recreation is not lost: it arrives through `onNewIntent`.
  */
 module.exports = function withStaleIntentReset(expoConfig) {
   return withMainActivity(expoConfig, (config) => {

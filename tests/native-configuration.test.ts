@@ -90,13 +90,14 @@ describe('generated Android project', () => {
 describe('generated iOS project', () => {
   const readInfoPlist = (target = 'Nightlatch') => plist.parse(readGeneratedFile(`ios/${target}/Info.plist`));
 
-  it('has usage descriptions only for Face ID, the local network and adding photos', () => {
+  it('has usage descriptions only for Face ID, the local network and photos', () => {
     const usageDescriptions = Object.entries(readInfoPlist()).filter(([key]) => key.endsWith('UsageDescription'));
 
     expect(Object.fromEntries(usageDescriptions)).toEqual({
       NSFaceIDUsageDescription: expect.stringMatching(/^Nightlatch uses Face ID/),
       NSLocalNetworkUsageDescription: expect.stringMatching(/^Nightlatch uses the local network/),
       NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Nightlatch adds the camera snapshots/),
+      NSPhotoLibraryUsageDescription: expect.stringMatching(/^Nightlatch adds the camera snapshots/),
     });
   });
 
@@ -116,5 +117,9 @@ describe('generated iOS project', () => {
     const { NSExtensionAttributes } = readInfoPlist('expo-sharing-extension').NSExtension;
 
     expect(NSExtensionAttributes.NSExtensionActivationRule.NSExtensionActivationSupportsText).toBe(true);
+  });
+
+  it('names the share extension after the app', () => {
+    expect(readInfoPlist('expo-sharing-extension').CFBundleDisplayName).toBe('Nightlatch');
   });
 });
