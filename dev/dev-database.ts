@@ -1,11 +1,14 @@
 import type { Database } from '@/lib/database/database';
 import { Platform } from 'react-native';
 
-/** Metro drops the branch of the other platform: expo-sqlite does not load in a browser, nor sql.js on Hermes. */
+/**
+ * The imports are lazy, because expo-sqlite does not load in a browser, nor sql.js on Hermes.
+ * Metro serves a lazy module only from inside the project root, which is `dev/`.
+ */
 async function openPlatformDatabase(): Promise<Database> {
   return Platform.OS === 'web'
     ? (await import('./browser/open-browser-database')).openBrowserDatabase()
-    : (await import('@/lib/device/open-database')).openDatabase('nightlatch-dev.db');
+    : (await import('./open-phone-database')).openPhoneDatabase();
 }
 
 /** One connection, which the app and the overlay share. */
