@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { Card, ListGroup, Section, SwitchRow, Text } from '@/components/ui';
 import { FAKE_CAMERA_ORIGIN, FAKE_CAMERA_PATHS } from '../camera-server/camera-addresses';
-import { devCameraCapabilities } from '../dev-camera-capabilities';
+import { fakes } from '../dev-capabilities';
 import { TEST_CAMERA_LOGIN } from '../test-logins';
 
 type FakeSwitchProps<Key extends string> = {
@@ -23,7 +23,7 @@ function FakeSwitch<Key extends string>({ title, fake, property }: FakeSwitchPro
 }
 
 export function CameraSection(): ReactNode {
-  const { localNetwork, gallery } = devCameraCapabilities;
+  const { localNetwork, gallery } = fakes;
 
   return (
     <Section title="Fake camera" footnote={`Images in the fake gallery: ${gallery.imageUris.length}`}>
