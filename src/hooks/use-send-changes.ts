@@ -10,6 +10,7 @@ import { planSync, requeueRecords, sendSetupMessage } from '@/lib/services/setup
 import { runWhenUnlocked } from '@/stores/app-lock-store';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import { useMessageReviewStore } from '@/stores/message-review-store';
+import { useSyncProgressStore } from '@/stores/sync-progress-store';
 import { useComposerMutation } from './use-composer-mutation';
 import { useDependencies } from './use-dependencies';
 import { useServiceMutation } from './use-service-mutation';
@@ -61,20 +62,27 @@ export function useSendChanges(): ChangeSender {
   const { mutateAsync: readPlan } = useServiceMutation(planSync);
   const { mutateAsync: sendMessage } = useComposerMutation(sendSetupMessage);
 
-  async function runSync(scope: SyncScope): Promise<void> {
-    const { messages } = await readPlan(scope);
-    if (messages.length > 1 && !await confirmMessageCount(messages)) {
-      return;
-    }
-    for (const plannedMessage of messages) {
+  async function sendMessages(panelId: string, messages: SetupMessage[]): Promise<void> {
+    for (const [messageIndex, plannedMessage] of messages.entries()) {
+      useSyncProgressStore.setState({ progress: { messageNumber: messageIndex + 1, messageCount: messages.length } });
       // An automatic reply can answer a draft while the app is locked, and the composer shows the password.
       await new Promise<void>(resolve => runWhenUnlocked(resolve));
-      await sendMessage({ panelId: scope.panelId, plannedMessage });
+      await sendMessage({ panelId, plannedMessage });
       await waitForAnswer(queryClient, database);
       if (!canContinueSync(database)) {
         return;
       }
     }
+  }
+
+  async function runSync(scope: SyncScope): Promise<void> {
+    const { messages } = await readPlan(scope);
+    // After a double tap, a second sync would authenticate or ask for the password again.
+    const isAlreadyRunning = useSyncProgressStore.getState().progress !== null;
+    if (isAlreadyRunning || (messages.length > 1 && !await confirmMessageCount(messages))) {
+      return;
+    }
+    await sendMessages(scope.panelId, messages).finally(() => useSyncProgressStore.setState({ progress: null }));
   }
 
   function sendChanges(scope: SyncScope): void {

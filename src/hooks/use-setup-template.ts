@@ -9,7 +9,9 @@ import { useSmsAvailability } from './use-sms-availability';
 type SetupTemplate = {
   template: string;
   canSend: boolean;
-  /** Returns "Kept on this phone only" if the template has none of a field's `placeholders`. */
+  /** "Kept on this phone only" if the template is empty, which applies to the whole form. */
+  formHint: string | undefined;
+  /** Returns "Kept on this phone only" if a template that is not empty has none of a field's `placeholders`. */
   getLocalOnlyHint: (...placeholders: Placeholder[]) => string | undefined;
 };
 
@@ -18,10 +20,12 @@ export function useSetupTemplate(action: SetupAction): SetupTemplate {
   const { t } = useTranslation();
   const template = useProfile(useActivePanel().profileId).templates[action];
   const { canSendSms } = useSmsAvailability();
+  const hasTemplate = template !== '';
 
   function getLocalOnlyHint(...placeholders: Placeholder[]): string | undefined {
-    return placeholders.some(placeholder => usesPlaceholder(template, placeholder)) ? undefined : t('sync.localOnly');
+    const isOmitted = hasTemplate && !placeholders.some(placeholder => usesPlaceholder(template, placeholder));
+    return isOmitted ? t('sync.localOnly') : undefined;
   }
 
-  return { template, canSend: canSendSms && template !== '', getLocalOnlyHint };
+  return { template, canSend: canSendSms && hasTemplate, formHint: hasTemplate ? undefined : t('sync.localOnly'), getLocalOnlyHint };
 }

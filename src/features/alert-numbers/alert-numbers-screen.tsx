@@ -7,10 +7,8 @@ import type { AlertNumberKind } from '@/types/setup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeSyncStatus } from '@/components/base/setup/record-status';
+import { SetupListScreen } from '@/components/base/setup/setup-list-screen';
 import { StatusRow } from '@/components/base/setup/status-row';
-import { SyncButton } from '@/components/base/setup/sync-button';
-import { SyncNotices } from '@/components/base/setup/sync-notices';
-import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
 import { ListGroup, ListRow, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
@@ -62,8 +60,7 @@ export function AlertNumbersScreen(): ReactNode {
   const scope: SyncScope = { panelId: panel.id, actions: ['numbersSet'] };
 
   return (
-    <ScrollScreen header={<StackHeader title={t('alertNumbers.title')} subtitle={panel.name} />} footer={<SyncButton scope={scope} />}>
-      <SyncNotices scope={scope} />
+    <SetupListScreen scope={scope} header={<StackHeader title={t('alertNumbers.title')} subtitle={panel.name} />}>
       {ALERT_NUMBER_KINDS.map(kind => (
         <NumberList key={kind} kind={kind} alertNumbers={alertNumbers.filter(alertNumber => alertNumber.kind === kind)} onEdit={setEditedNumber} />
       ))}
@@ -74,6 +71,6 @@ export function AlertNumbersScreen(): ReactNode {
           onClose={() => setEditedNumber(null)}
         />
       )}
-    </ScrollScreen>
+    </SetupListScreen>
   );
 }

@@ -4,17 +4,19 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout/screen';
 import { Badge, Button, ListGroup, ListRow, Section, showNotice } from '@/components/ui';
+import { useAnnounceOnChange } from '@/hooks/use-announce-on-change';
+import { useCameras } from '@/hooks/use-cameras';
 import { getUrlHost } from '@/lib/camera/camera-url';
 import { ScanHeader } from './components/scan-header';
 import { ScanStatusCard } from './components/scan-status-card';
 import { useCameraScan } from './hooks/use-camera-scan';
-import { useCameras } from './hooks/use-cameras';
 
 export function CameraScanScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const addedHosts = useCameras().map(camera => getUrlHost(camera.streamUrl));
   const { status, percentage, devices, cancelScan, restartScan } = useCameraScan(handlePermissionDenial);
+  useAnnounceOnChange(devices.length > 0 ? t('camera.scan.resultCount', { count: devices.length }) : null);
 
   function openManualEntry(): void {
     navigation.dispatch(StackActions.replace('AddCamera'));
@@ -30,14 +32,9 @@ export function CameraScanScreen(): ReactNode {
     navigation.navigate('CameraConnect', { host, port });
   }
 
-  const footer = (
-    <>
-      {status === 'scanning'
-        ? <Button variant="secondary" label={t('common.cancel')} onPress={cancelScan} />
-        : <Button variant={devices.length > 0 ? 'secondary' : 'primary'} icon="refresh" label={t('camera.scan.again')} onPress={restartScan} />}
-      <Button variant="plain" label={t('camera.addButton')} onPress={openManualEntry} />
-    </>
-  );
+  const footer = status === 'scanning'
+    ? <Button variant="secondary" label={t('common.cancel')} onPress={cancelScan} />
+    : <Button variant={devices.length > 0 ? 'secondary' : 'primary'} icon="refresh" label={t('camera.scan.again')} onPress={restartScan} />;
 
   return (
     <ScrollScreen header={<ScanHeader currentStep="find" />} footer={footer}>
@@ -59,6 +56,7 @@ export function CameraScanScreen(): ReactNode {
           </ListGroup>
         </Section>
       )}
+      <Button variant="plain" className="mt-auto" icon="plus" label={t('camera.addButton')} onPress={openManualEntry} />
     </ScrollScreen>
   );
 }

@@ -33,7 +33,7 @@ function CameraView({ camera }: { camera: Camera }): ReactNode {
   const { isFullScreen, toggleFullScreen } = useFullScreen(isPlaying);
 
   const progressText = t(isPlaying ? 'camera.player.playing' : 'camera.player.connecting');
-  useAnnounceOnChange(failure ? t(`camera.failures.${failure}`) : progressText);
+  useAnnounceOnChange(failure ? null : progressText);
 
   const header = (
     <StackHeader title={camera.name} subtitle={getUrlHost(camera.streamUrl)}>
@@ -46,7 +46,7 @@ function CameraView({ camera }: { camera: Camera }): ReactNode {
       {!failure && <LiveVideo playerRef={playerRef} playback={playback} isFullScreen={isFullScreen} onToggleFullScreen={toggleFullScreen} />}
       {!isFullScreen && (
         <ScrollView>
-          <View className="gap-3 px-4 pt-3" style={{ paddingBottom: bottomInset }}>
+          <View className="gap-3 px-4 pt-1" style={{ paddingBottom: bottomInset }}>
             {failure && <PlaybackFailureCard cameraId={cameraId} failure={failure} onRetry={retryPlayback} />}
             {(isPlaying || (camera.snapshotUrl !== null && failure !== 'missingLogin')) && (
               <SnapshotButtons createRequest={() => ({ cameraId, player: isPlaying ? playerRef.current : null })} />

@@ -5,8 +5,8 @@ import { ScrollScreen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/tab-header';
 import { Button, EmptyState, IconButton } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
+import { useCameras } from '@/hooks/use-cameras';
 import { CameraCard } from './components/camera-card';
-import { useCameras } from './hooks/use-cameras';
 
 export function CamerasScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,12 +4,11 @@ import type { CameraInput } from '@/lib/schemas/camera';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '@/components/base/delete-button';
 import { StackHeader } from '@/components/layout/stack-header';
-import { Button } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { deleteCamera, updateCamera } from '@/lib/services/camera/camera.service';
-import { requestConfirmation } from '@/stores/confirmation-store';
 import { CameraForm } from './components/camera-form';
 import { useRouteCamera } from './hooks/use-route-camera';
 
@@ -26,18 +25,6 @@ function EditCameraForm({ camera }: { camera: Camera }): ReactNode {
     navigation.goBack();
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('camera.deletion.title', { name }),
-      description: t('camera.deletion.description'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate(reference);
-    }
-  }
-
   return (
     <CameraForm
       header={<StackHeader title={t('camera.form.editTitle')} subtitle={name} />}
@@ -45,13 +32,13 @@ function EditCameraForm({ camera }: { camera: Camera }): ReactNode {
       passwordHint={t(camera.requiresLogin ? 'camera.form.keepPasswordHint' : 'camera.form.passwordHint')}
       onSubmit={submitCamera}
     >
-      <Button
-        variant="danger"
-        icon="trash-can-outline"
+      <DeleteButton
         className="mt-3"
         label={t('camera.deletion.button')}
+        question={t('camera.deletion.title', { name })}
+        consequence={t('camera.deletion.description')}
         disabled={deletion.isPending}
-        onPress={() => void confirmDeletion()}
+        onConfirm={() => deletion.mutate(reference)}
       />
     </CameraForm>
   );

@@ -9,7 +9,7 @@ import { SyncNotices } from '@/components/base/setup/sync-notices';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
-import { Badge, ListGroup, ListRow, NoticeCard, showNotice } from '@/components/ui';
+import { Badge, ListGroup, ListRow, showNotice } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSendChanges } from '@/hooks/use-send-changes';
@@ -18,6 +18,7 @@ import { useSetupTemplate } from '@/hooks/use-setup-template';
 import { contactIdFormSchema } from '@/lib/schemas/contact-id';
 import { saveContactIdConfig } from '@/lib/services/setup/contact-id.service';
 import { findContactIdConfig } from '@/lib/services/setup/setup-query.service';
+import { AccountLetterWarning } from './components/account-letter-warning';
 import { EventCodeList } from './components/event-code-list';
 
 const NEW_CONFIG: ContactIdValues = { enabled: true, centreNumber: '', account: '', cycleHours: 24 };
@@ -53,10 +54,13 @@ export function ContactIdScreen(): ReactNode {
     },
   });
 
+  const status = config ? describeSyncStatus(config.syncStatus, t) : { label: t('contactId.notSetUp') };
   const footer = (
     <View className="flex-row gap-2">
-      <form.SubmitButton variant="secondary" label={t('common.save')} />
-      <View className="flex-1"><form.SubmitButton label={t('sync.sendToPanel')} disabled={!canSend} meta={{ shouldSend: true }} /></View>
+      <form.SubmitButton variant={canSend ? 'secondary' : 'primary'} label={t('common.save')} />
+      <View className="flex-1">
+        <form.SubmitButton variant={canSend ? 'primary' : 'secondary'} label={t('sync.sendToPanel')} disabled={!canSend} meta={{ shouldSend: true }} />
+      </View>
     </View>
   );
 
@@ -69,7 +73,7 @@ export function ContactIdScreen(): ReactNode {
           <form.AppField name="enabled">
             {field => <field.SwitchRow icon="headset" tone="info" title={t('contactId.enabled')} subtitle={getLocalOnlyHint('enabled')} />}
           </form.AppField>
-          {config && <ListRow icon="sync" title={t('contactId.savedSettings')} trailing={<Badge {...describeSyncStatus(config.syncStatus, t)} />} />}
+          <ListRow icon="sync" title={t('contactId.status')} trailing={<Badge {...status} />} />
         </ListGroup>
         <form.AppField name="centreNumber">
           {field => (
@@ -89,14 +93,7 @@ export function ContactIdScreen(): ReactNode {
                 autoCapitalize="characters"
                 autoCorrect={false}
               />
-              {/a/i.test(field.state.value) && (
-                <NoticeCard
-                  icon="alert-outline"
-                  tone="warning"
-                  title={t('contactId.letterWarning.title')}
-                  subtitle={t('contactId.letterWarning.description')}
-                />
-              )}
+              <AccountLetterWarning account={field.state.value} />
             </>
           )}
         </form.AppField>

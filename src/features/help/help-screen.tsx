@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { RowContentProps } from '@/components/ui';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
 import { NoticeCard, Section, Text } from '@/components/ui';
@@ -15,6 +16,8 @@ const PANEL_TOPICS = [
   { topic: 'accessories', icon: 'dialpad', tone: 'positive' },
 ] as const;
 
+const PLATFORM_ICONS = { ios: 'apple', android: 'android' } as const;
+
 function HelpCard({ text, ...heading }: RowContentProps & { text: string }): ReactNode {
   return <NoticeCard {...heading}><Text selectable color="muted">{text}</Text></NoticeCard>;
 }
@@ -22,13 +25,13 @@ function HelpCard({ text, ...heading }: RowContentProps & { text: string }): Rea
 export function HelpScreen(): ReactNode {
   const { t } = useTranslation();
   const { simNumber } = useActivePanel();
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 
   return (
     <ScrollScreen header={<StackHeader title={t('help.title')} />}>
       <HelpCard icon="bell-off" tone="warning" title={t('help.cannotWake.title')} text={t('help.cannotWake.text', { simNumber })} />
       <Section title={t('help.doNotDisturb.title')} footnote={t('help.doNotDisturb.footnote')}>
-        <HelpCard icon="apple" title={t('help.doNotDisturb.ios.title')} text={t('help.doNotDisturb.ios.text')} />
-        <HelpCard icon="android" title={t('help.doNotDisturb.android.title')} text={t('help.doNotDisturb.android.text')} />
+        <HelpCard icon={PLATFORM_ICONS[platform]} title={t(`help.doNotDisturb.${platform}.title`)} text={t(`help.doNotDisturb.${platform}.text`)} />
       </Section>
       <Section title={t('help.panelFeatures')} footnote={t('help.panelFootnote')}>
         {PANEL_TOPICS.map(({ topic, ...appearance }) => (

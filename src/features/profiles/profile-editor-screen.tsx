@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
-import { ListGroup, NoticeCard, Section, showNotice } from '@/components/ui';
+import { FieldMessage, ListGroup, NoticeCard, Section, showNotice } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useProfile } from '@/hooks/use-profile';
@@ -38,7 +38,7 @@ export function ProfileEditorScreen(): ReactNode {
   const panel = useActivePanel();
   const profile = useProfile(profileId);
   const isBuiltIn = isBuiltInProfile(profile);
-  const copyName = useDatabaseQuery(['profileCopyName', profileId], database => createCopyName(database, profile));
+  const copyName = useDatabaseQuery(['profile-copy-name', profileId], database => createCopyName(database, profile));
   const { mutateAsync: saveDetails } = useServiceMutation(saveProfile);
 
   const form = useAppForm({
@@ -76,7 +76,8 @@ export function ProfileEditorScreen(): ReactNode {
             </ListGroup>
           </Section>
         ))}
-        <Section title={t('profiles.editor.attributeCodes')} footnote={t('profiles.editor.attributeCodesHint')}>
+        <Section title={t('profiles.editor.attributeCodes')}>
+          <FieldMessage hint={t('profiles.editor.attributeCodesHint')} />
           {ZONE_ATTRIBUTES.map(attribute => (
             <form.AppField key={attribute} name={`attributeCodes.${attribute}`}>
               {field => <field.TextField label={t(`zones.attributes.${attribute}.title`)} placeholder={attribute} autoCapitalize="none" autoCorrect={false} />}

@@ -6,11 +6,10 @@ import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
 import { ListGroup, ListRow, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useProfile } from '@/hooks/use-profile';
+import { useProfiles } from '@/hooks/use-profiles';
 import { describeProfileOrigin, getProfileName } from '@/lib/i18n/describe-profile';
 import { isBuiltInProfile } from '@/lib/protocol/built-in-profiles';
-import { listProfiles } from '@/lib/services/profile/profile-query.service';
 import { ProfileLinks } from './components/profile-links';
 import { ProfileSheet } from './components/profile-sheet';
 
@@ -18,7 +17,7 @@ export function ProfilesScreen(): ReactNode {
   const { t } = useTranslation();
   const panel = useActivePanel();
   const activeProfile = useProfile(panel.profileId);
-  const otherProfiles = useDatabaseQuery(['profiles'], listProfiles).filter(profile => profile.id !== activeProfile.id);
+  const otherProfiles = useProfiles().filter(profile => profile.id !== activeProfile.id);
   const customProfiles = otherProfiles.filter(profile => !isBuiltInProfile(profile));
   const [selectedProfile, setSelectedProfile] = useState<CommandProfile | null>(null);
 

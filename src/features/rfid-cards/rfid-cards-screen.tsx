@@ -4,10 +4,8 @@ import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeSyncStatus } from '@/components/base/setup/record-status';
+import { SetupListScreen } from '@/components/base/setup/setup-list-screen';
 import { StatusRow } from '@/components/base/setup/status-row';
-import { SyncButton } from '@/components/base/setup/sync-button';
-import { SyncNotices } from '@/components/base/setup/sync-notices';
-import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
 import { ListGroup, ListRow, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
@@ -51,14 +49,13 @@ export function RfidCardsScreen(): ReactNode {
   const findCard = (slot: number): RfidCard | undefined => cards.find(card => card.slot === slot);
 
   return (
-    <ScrollScreen header={<StackHeader title={t('rfidCards.title')} subtitle={subtitle} />} footer={<SyncButton scope={scope} />}>
-      <SyncNotices scope={scope} />
+    <SetupListScreen scope={scope} header={<StackHeader title={t('rfidCards.title')} subtitle={subtitle} />}>
       <Section title={t('rfidCards.section')} footnote={t('rfidCards.footnote')}>
         <ListGroup>
           {RFID_SLOTS.map(slot => <SlotRow key={slot} slot={slot} card={findCard(slot)} onPress={() => setEditedSlot(slot)} />)}
         </ListGroup>
       </Section>
       {editedSlot !== null && <RfidCardSheet slot={editedSlot} card={findCard(editedSlot)} onClose={() => setEditedSlot(null)} />}
-    </ScrollScreen>
+    </SetupListScreen>
   );
 }

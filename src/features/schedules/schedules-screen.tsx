@@ -5,10 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ARM_STATE_ICONS } from '@/components/base/arm-state-icons';
 import { describeSyncStatus } from '@/components/base/setup/record-status';
+import { SetupListScreen } from '@/components/base/setup/setup-list-screen';
 import { StatusRow } from '@/components/base/setup/status-row';
-import { SyncButton } from '@/components/base/setup/sync-button';
-import { SyncNotices } from '@/components/base/setup/sync-notices';
-import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
 import { IconButton, ListGroup, ListRow, Section, showNotice } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
@@ -65,8 +63,7 @@ export function SchedulesScreen(): ReactNode {
   );
 
   return (
-    <ScrollScreen header={header} footer={<SyncButton scope={scope} />}>
-      <SyncNotices scope={scope} />
+    <SetupListScreen scope={scope} header={header}>
       <WeekGrid schedules={schedules} />
       <Section title={t('schedules.section')} footnote={mayRunOldTimes ? t('schedules.footnote') : undefined}>
         <ListGroup>
@@ -83,6 +80,6 @@ export function SchedulesScreen(): ReactNode {
           onClose={() => setEditor(null)}
         />
       )}
-    </ScrollScreen>
+    </SetupListScreen>
   );
 }

@@ -1,64 +1,66 @@
 import type { ReactNode } from 'react';
 import type { SetupMessage } from '@/lib/protocol/setup-messages';
+import type { SetupRecord } from '@/lib/protocol/setup-record';
 import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useTranslation } from 'react-i18next';
-import { SyncButton } from '@/components/base/setup/sync-button';
-import { SyncNotices } from '@/components/base/setup/sync-notices';
-import { ScrollScreen } from '@/components/layout/screen';
+import { SetupListScreen } from '@/components/base/setup/setup-list-screen';
 import { StackHeader } from '@/components/layout/stack-header';
-import { Button, EmptyState, ListGroup, ListRow, Section } from '@/components/ui';
+import { EmptyState, ListGroup, ListRow, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSendChanges } from '@/hooks/use-send-changes';
 import { useSetupLabels } from '@/hooks/use-setup-labels';
-import { useSmsAvailability } from '@/hooks/use-sms-availability';
 import { useSyncPlan } from '@/hooks/use-sync-plan';
-import { PASSWORD_MASK } from '@/lib/protocol/redaction';
-import { insertPassword, listRecordsOfMessages } from '@/lib/protocol/setup-messages';
+import { listRecordsOfMessages } from '@/lib/protocol/setup-messages';
+import { isInactiveSlot } from '@/lib/protocol/setup-record';
+import { listSetupRecords } from '@/lib/services/setup/setup-query.service';
 import { SETUP_ACTIONS } from '@/types/command';
+import { MessageRow } from './components/message-row';
 
-function MessageList({ panelId, messages }: { panelId: string; messages: SetupMessage[] }): ReactNode {
-  const { t } = useTranslation();
-  const { canSendSms } = useSmsAvailability();
+function RecordSection({ title, records }: { title: string; records: SetupRecord[] }): ReactNode {
   const { describeRecord } = useSetupLabels();
+
+  return records.length > 0 && (
+    <Section title={title}>
+      <ListGroup>{records.map(record => <ListRow key={record.id} title={describeRecord(record)} />)}</ListGroup>
+    </Section>
+  );
+}
+
+function UnsentMessageSection({ panelId, messages }: { panelId: string; messages: SetupMessage[] }): ReactNode {
+  const { t } = useTranslation();
   const { sendChanges } = useSendChanges();
 
-  function renderMessage({ action, records, markedText, partIndex }: SetupMessage): ReactNode {
-    const recordIds = records.map(record => record.id);
-    const [firstRecord] = records;
-    const title = firstRecord && records.length === 1 ? describeRecord(firstRecord) : t(`commands.actions.${action}`);
-    const sendButton = (
-      <Button
-        variant="secondary"
-        size="compact"
-        label={t('sync.send')}
-        accessibilityLabel={`${t('sync.send')}: ${title}`}
-        disabled={!canSendSms}
-        onPress={() => sendChanges({ panelId, actions: [action], recordIds })}
-      />
-    );
-    return <ListRow key={`${firstRecord?.id}:${partIndex}`} title={title} subtitle={insertPassword(markedText, PASSWORD_MASK)} trailing={sendButton} />;
+  function renderMessage(message: SetupMessage): ReactNode {
+    const recordIds = message.records.map(record => record.id);
+    return <MessageRow key={`${recordIds[0]}:${message.partIndex}`} message={message} onSend={() => sendChanges({ panelId, actions: [message.action], recordIds })} />;
   }
 
-  return (
+  return messages.length > 0 && (
     <Section title={t('sync.changeCount', { count: listRecordsOfMessages(messages).length })} footnote={t('sync.footnote')}>
       <ListGroup>{messages.map(renderMessage)}</ListGroup>
     </Section>
   );
 }
 
-/** The unsent changes of all five record types, as the messages that will carry them. */
+/** The changes of all five record types that the panel has not confirmed. */
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation();
   const panel = useActivePanel();
   const scope: SyncScope = { panelId: panel.id, actions: SETUP_ACTIONS };
   const plan = useSyncPlan(scope);
-  const hasMessages = plan !== undefined && plan.messages.length > 0;
+  const records = useDatabaseQuery(['setup-records', panel.id], database => listSetupRecords(database, panel.id, SETUP_ACTIONS));
+  const sentRecords = records.filter(record => record.syncStatus === 'sent');
+  // A deleted or disabled slot must be cleared, not entered, and has its own notice.
+  const keypadRecords = plan?.blockedChanges.map(change => change.record).filter(record => !isInactiveSlot(record)) ?? [];
+  const isInSync = plan?.messages.length === 0 && plan.blockedChanges.length === 0 && sentRecords.length === 0;
 
   return (
-    <ScrollScreen header={<StackHeader title={t('sync.title')} subtitle={panel.name} />} footer={hasMessages && <SyncButton scope={scope} />}>
-      <SyncNotices scope={scope} />
-      {hasMessages && <MessageList panelId={panel.id} messages={plan.messages} />}
-      {plan && !hasMessages && <EmptyState icon="message-check-outline" title={t('sync.nothingToSend')} description={t('sync.emptyDescription')} />}
-    </ScrollScreen>
+    <SetupListScreen scope={scope} header={<StackHeader title={t('sync.title')} subtitle={panel.name} />}>
+      <RecordSection title={t('sync.statuses.sent')} records={sentRecords} />
+      {plan && <UnsentMessageSection panelId={panel.id} messages={plan.messages} />}
+      <RecordSection title={t('sync.enterAtPanel')} records={keypadRecords} />
+      {isInSync && <EmptyState icon="message-check-outline" title={t('sync.nothingToSend')} description={t('sync.emptyDescription')} />}
+    </SetupListScreen>
   );
 }

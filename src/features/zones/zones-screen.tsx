@@ -4,11 +4,11 @@ import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SyncNotices } from '@/components/base/setup/sync-notices';
 import { ScrollScreen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/tab-header';
-import { Button, Chip, EmptyState, ListGroup, Section } from '@/components/ui';
+import { Button, Chip, EmptyState, FieldMessage, ListGroup, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useOpenFaults } from '@/hooks/use-open-faults';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -26,6 +26,20 @@ const FILTER_PREDICATES: Record<ZoneFilter, (zone: Zone) => boolean> = {
   open: zone => zone.doorState === 'open',
   bypassed: zone => zone.bypass,
 };
+
+function FilterChips({ activeFilter, onChange }: { activeFilter: ZoneFilter; onChange: (filter: ZoneFilter) => void }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -mt-1 -mb-3 shrink-0 grow-0">
+      <View role="radiogroup" aria-label={t('zones.filter')} className="flex-row gap-2 px-4 pt-1 pb-3">
+        {ZONE_FILTERS.map(filter => (
+          <Chip key={filter} role="radio" label={t(`zones.filters.${filter}`)} isSelected={filter === activeFilter} onPress={() => onChange(filter)} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
 
 type ZoneSectionProps = {
   title: string;
@@ -69,19 +83,17 @@ export function ZonesScreen(): ReactNode {
   const openZone = panel.controlOnly ? setDetailsZoneCode : openEditor;
   const visibleZones = zones.filter(FILTER_PREDICATES[activeFilter]);
   const detailsZone = zones.find(zone => zone.code === detailsZoneCode);
-  const subtitle = t('zones.subtitle', { name: panel.name, namedCount: zones.filter(FILTER_PREDICATES.named).length, zoneCount: zones.length });
+  const namedCount = zones.filter(FILTER_PREDICATES.named).length;
+  const subtitle = t('zones.subtitle', { name: panel.name, namedCount, zoneCount: zones.length });
 
   return (
     <ScrollScreen header={<TabHeader title={t('common.tabs.Zones')} subtitle={subtitle} />}>
-      <View role="radiogroup" aria-label={t('zones.filter')} className="flex-row flex-wrap gap-2">
-        {ZONE_FILTERS.map(filter => (
-          <Chip key={filter} role="radio" label={t(`zones.filters.${filter}`)} isSelected={filter === activeFilter} onPress={() => setActiveFilter(filter)} />
-        ))}
-      </View>
+      <FilterChips activeFilter={activeFilter} onChange={setActiveFilter} />
       {!panel.controlOnly && (
         <>
           <SyncNotices scope={scope} />
           <UnsentChangesCard scope={scope} />
+          {namedCount === 0 && visibleZones.length > 0 && <FieldMessage hint={t('zones.namingHint')} />}
         </>
       )}
       <ZoneSection title={t('zones.wireless')} zones={visibleZones.filter(zone => !zone.wired)} onZonePress={openZone} />

@@ -7,12 +7,13 @@ import { confirmDiscard } from '@/stores/confirmation-store';
 type FormSheetProps = {
   form: AnyFormApi;
   title: string;
+  description?: string;
   children: ReactNode;
   onClose: () => void;
 };
 
 /** A sheet that asks before it closes while `form` has unsaved edits. */
-export function FormSheet({ form, title, children, onClose }: FormSheetProps): ReactNode {
+export function FormSheet({ form, onClose, ...sheetProps }: FormSheetProps): ReactNode {
   const hasEdits = useStore(form.store, state => !state.isDefaultValue);
 
   async function requestClose(): Promise<void> {
@@ -21,5 +22,5 @@ export function FormSheet({ form, title, children, onClose }: FormSheetProps): R
     }
   }
 
-  return <Sheet title={title} hasUnsavedInput={hasEdits} onClose={() => void requestClose()}>{children}</Sheet>;
+  return <Sheet {...sheetProps} hasUnsavedInput={hasEdits} onClose={() => void requestClose()} />;
 }

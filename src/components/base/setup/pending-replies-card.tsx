@@ -9,8 +9,15 @@ import { usePasteReply } from '@/hooks/use-paste-reply';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { getConfirmationDeadline } from '@/lib/protocol/confirmation-window';
 import { expireSetupCommands, listOpenSetupCommands } from '@/lib/services/setup/sync.service';
+import { useAnnounceWhileFocused } from './use-announce-while-focused';
 
-function CountdownCard({ panelId, deadlines }: { panelId: string; deadlines: number[] }): ReactNode {
+type CountdownCardProps = {
+  panelId: string;
+  title: string;
+  deadlines: number[];
+};
+
+function CountdownCard({ panelId, title, deadlines }: CountdownCardProps): ReactNode {
   const { t } = useTranslation();
   const pasteReply = usePasteReply(panelId);
   const remainingTime = useCountdown(Math.min(...deadlines));
@@ -20,7 +27,7 @@ function CountdownCard({ panelId, deadlines }: { panelId: string; deadlines: num
     <NoticeCard
       icon="timer-sand"
       tone="warning"
-      title={t('sync.pending.title', { count: deadlines.length })}
+      title={title}
       subtitle={t('sync.pending.description', { count: deadlines.length, remainingTime })}
     >
       <View className="-mb-2 gap-1">
@@ -33,7 +40,11 @@ function CountdownCard({ panelId, deadlines }: { panelId: string; deadlines: num
 
 /** Covers every record type, because a record can depend on the reply to a concurrent message of another type. */
 export function PendingRepliesCard({ panelId }: { panelId: string }): ReactNode {
+  const { t } = useTranslation();
   const openCommands = useDatabaseQuery(['open-setup-commands', panelId], database => listOpenSetupCommands(database, panelId));
   const deadlines = openCommands.filter(command => command.state === 'sent').map(getConfirmationDeadline);
-  return deadlines.length > 0 && <CountdownCard panelId={panelId} deadlines={deadlines} />;
+  const title = deadlines.length > 0 ? t('sync.pending.title', { count: deadlines.length }) : null;
+  useAnnounceWhileFocused(title);
+
+  return title !== null && <CountdownCard panelId={panelId} title={title} deadlines={deadlines} />;
 }

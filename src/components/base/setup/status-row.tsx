@@ -4,21 +4,18 @@ import type { RowContentProps } from '@/components/ui';
 import { useWindowDimensions } from 'react-native';
 import { Badge, ListRow } from '@/components/ui';
 
-/** Below this width, at a font scale of 1, a badge would break a name or phone number across lines. */
-const MIN_WIDTH_FOR_BADGE = 350;
+/** Below this width, at a font scale of 1, a trailing badge would break a name or phone number across lines. */
+const MIN_WIDTH_FOR_TRAILING_BADGE = 375;
 
-type StatusRowProps = Omit<RowContentProps, 'trailing'> & {
-  subtitle: string;
+type StatusRowProps = Omit<RowContentProps, 'badge' | 'trailing'> & {
   status: RecordStatus | undefined;
   onPress: () => void;
 };
 
-/** The row of a setup record. `status` is a badge or, on a narrow screen, the last line. */
-export function StatusRow({ status, subtitle, ...rowProps }: StatusRowProps): ReactNode {
+/** The row of a setup record. The badge for `status` is beside the text or, on a narrow screen, below it. */
+export function StatusRow({ status, ...rowProps }: StatusRowProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const badge = status && <Badge {...status} />;
 
-  if (status && width / fontScale < MIN_WIDTH_FOR_BADGE) {
-    return <ListRow {...rowProps} subtitle={`${subtitle}\n${status.label}`} />;
-  }
-  return <ListRow {...rowProps} subtitle={subtitle} trailing={status && <Badge {...status} />} />;
+  return width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE ? <ListRow {...rowProps} badge={badge} /> : <ListRow {...rowProps} trailing={badge} />;
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { SyncPlan, SyncScope } from '@/lib/services/setup/sync.service';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SmsUnavailableNotice } from '@/components/base/sms-unavailable-notice';
-import { NoticeCard, Text } from '@/components/ui';
+import { ListGroup, ListRow, NoticeCard, Text } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useProfile } from '@/hooks/use-profile';
 import { useSetupLabels } from '@/hooks/use-setup-labels';
@@ -10,35 +11,43 @@ import { useSyncPlan } from '@/hooks/use-sync-plan';
 import { listRecordsOfMessages } from '@/lib/protocol/setup-messages';
 import { PendingRepliesCard } from './pending-replies-card';
 import { UnclearedSlotNotices } from './uncleared-slot-notices';
+import { useAnnounceWhileFocused } from './use-announce-while-focused';
+
+const FAILURE_NOTICES = {
+  rejected: { icon: 'close-octagon-outline', tone: 'danger', titleKey: 'sync.failure.rejected', causesKey: 'sync.failure.rejectionCauses' },
+  unconfirmed: { icon: 'help-circle-outline', tone: 'warning', titleKey: 'sync.failure.unconfirmed', causesKey: 'commands.unconfirmedCauses' },
+} as const;
 
 function MissingTemplateNotice({ scope }: { scope: SyncScope }): ReactNode {
   const { t } = useTranslation();
-  const { templates } = useProfile(useActivePanel().profileId);
+  const navigation = useNavigation();
+  const { profileId } = useActivePanel();
+  const { templates } = useProfile(profileId);
   const actionNames = scope.actions.filter(action => templates[action] === '').map(action => t(`commands.actions.${action}`));
 
   return actionNames.length > 0 && (
-    <NoticeCard
-      icon="cellphone"
-      tone="info"
-      title={t('sync.missingTemplate.title')}
-      subtitle={t('sync.missingTemplate.description', { actions: actionNames.join(', ') })}
-    />
+    <ListGroup>
+      <ListRow
+        icon="cellphone"
+        tone="info"
+        title={t('sync.localOnly')}
+        subtitle={t('sync.missingTemplate', { actions: actionNames.join(', ') })}
+        onPress={() => navigation.navigate('ProfileEditor', { profileId })}
+      />
+    </ListGroup>
   );
 }
 
 function FailureNotice({ plan }: { plan: SyncPlan }): ReactNode {
   const { t } = useTranslation();
   const failureReasons = listRecordsOfMessages(plan.messages).flatMap(record => record.syncAttempt?.failureReason ?? []);
-  const outcome = failureReasons.includes('rejected') ? 'rejected' : 'unconfirmed';
+  const hasFailure = failureReasons.length > 0;
+  const { icon, tone, titleKey, causesKey } = FAILURE_NOTICES[failureReasons.includes('rejected') ? 'rejected' : 'unconfirmed'];
+  useAnnounceWhileFocused(hasFailure ? t(titleKey) : null);
 
-  return failureReasons.length > 0 && (
-    <NoticeCard
-      icon={outcome === 'rejected' ? 'close-octagon-outline' : 'help-circle-outline'}
-      tone={outcome === 'rejected' ? 'danger' : 'warning'}
-      title={t(`sync.failure.${outcome}`)}
-      subtitle={t('sync.failure.ready', { count: failureReasons.length })}
-    >
-      <Text variant="caption" color="muted">{t(outcome === 'rejected' ? 'sync.failure.rejectionCauses' : 'commands.unconfirmedCauses')}</Text>
+  return hasFailure && (
+    <NoticeCard icon={icon} tone={tone} title={t(titleKey)} subtitle={t('sync.failure.ready', { count: failureReasons.length })}>
+      <Text variant="caption" color="muted">{t(causesKey)}</Text>
     </NoticeCard>
   );
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import type { SlotRecord } from '@/lib/protocol/setup-record';
 import type { SyncScope } from '@/lib/services/setup/sync.service';
@@ -9,6 +10,11 @@ import { useSetupLabels } from '@/hooks/use-setup-labels';
 import { listUnclearedSlots } from '@/lib/services/setup/setup-query.service';
 import { markSlotCleared } from '@/lib/services/setup/sync.service';
 import { requestConfirmation } from '@/stores/confirmation-store';
+import { useAnnounceWhileFocused } from './use-announce-while-focused';
+
+function getNoticeTitle({ action, position }: SlotRecord, t: TFunction): string {
+  return t(`sync.uncleared.${action}.title`, { position });
+}
 
 function UnclearedSlotNotice({ slot }: { slot: SlotRecord }): ReactNode {
   const { t } = useTranslation();
@@ -27,12 +33,7 @@ function UnclearedSlotNotice({ slot }: { slot: SlotRecord }): ReactNode {
   }
 
   return (
-    <NoticeCard
-      icon="alert-outline"
-      tone="danger"
-      title={t(`sync.uncleared.${slot.action}.title`, { position: slot.position })}
-      subtitle={describeRecord(slot)}
-    >
+    <NoticeCard icon="alert-outline" tone="danger" title={getNoticeTitle(slot, t)} subtitle={describeRecord(slot)}>
       <Text variant="caption" color="muted">{t(`sync.uncleared.${slot.action}.description`)}</Text>
       <Button variant="secondary" size="compact" label={t('sync.uncleared.clearedAtKeypad')} onPress={() => void confirmCleared()} />
     </NoticeCard>
@@ -40,6 +41,10 @@ function UnclearedSlotNotice({ slot }: { slot: SlotRecord }): ReactNode {
 }
 
 export function UnclearedSlotNotices({ scope: { panelId, actions } }: { scope: SyncScope }): ReactNode {
-  const slots = useDatabaseQuery(['uncleared-slots', panelId], database => listUnclearedSlots(database, panelId));
-  return slots.filter(slot => actions.includes(slot.action)).map(slot => <UnclearedSlotNotice key={slot.id} slot={slot} />);
+  const { t } = useTranslation();
+  const panelSlots = useDatabaseQuery(['uncleared-slots', panelId], database => listUnclearedSlots(database, panelId));
+  const slots = panelSlots.filter(slot => actions.includes(slot.action));
+  useAnnounceWhileFocused(slots.length > 0 ? slots.map(slot => getNoticeTitle(slot, t)).join('. ') : null);
+
+  return slots.map(slot => <UnclearedSlotNotice key={slot.id} slot={slot} />);
 }

@@ -3,7 +3,7 @@ import type { AlertNumber } from '@/lib/database/schema';
 import type { AlertNumberKind } from '@/types/setup';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteButton } from '@/components/base/setup/delete-button';
+import { DeleteButton } from '@/components/base/delete-button';
 import { FormSheet } from '@/components/base/setup/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ListGroup, SwitchRow } from '@/components/ui';
@@ -27,7 +27,7 @@ type AlertNumberSheetProps = EditedNumber & {
 export function AlertNumberSheet({ kind, alertNumber, otherNumbers, onClose }: AlertNumberSheetProps): ReactNode {
   const { t } = useTranslation();
   const { id: panelId } = useActivePanel();
-  const { getLocalOnlyHint } = useSetupTemplate('numbersSet');
+  const { formHint, getLocalOnlyHint } = useSetupTemplate('numbersSet');
   const { mutateAsync: addNumber } = useServiceMutation(addAlertNumber, { onSuccess: onClose });
   const { mutateAsync: updateNumber } = useServiceMutation(updateAlertNumber, { onSuccess: onClose });
   const { mutate: deleteNumber } = useServiceMutation(deleteAlertNumber, { onSuccess: onClose });
@@ -44,7 +44,7 @@ export function AlertNumberSheet({ kind, alertNumber, otherNumbers, onClose }: A
   const title = alertNumber ? t(`alertNumbers.slots.${kind}`, { position: alertNumber.position }) : t(`alertNumbers.add.${kind}`);
 
   return (
-    <FormSheet form={form} title={title} onClose={onClose}>
+    <FormSheet form={form} title={title} description={formHint} onClose={onClose}>
       <form.AppForm>
         <form.AppField name="number">
           {field => (

@@ -16,9 +16,9 @@ export function LastSnapshot({ camera: { lastSnapshotUri, lastSnapshotAt } }: { 
 
   if (lastSnapshotUri === null || lastSnapshotAt === null) {
     return (
-      <View className="aspect-video items-center justify-center gap-1 rounded-2xl bg-foreground/8">
-        <Icon name="cctv" size={36} color="muted" />
-        <Text variant="caption" color="muted">{t('camera.noSnapshot')}</Text>
+      <View className="aspect-video items-center justify-center gap-1 rounded-2xl bg-media">
+        <Icon name="cctv" size={36} color="onMedia" />
+        <Text variant="caption" color="onMedia">{t('camera.noSnapshot')}</Text>
       </View>
     );
   }

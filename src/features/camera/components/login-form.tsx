@@ -30,12 +30,12 @@ export function LoginForm({ header, host, hasTokenField = false, submitLabel, on
     <form.AppForm>
       <form.DiscardGuard />
       <ScrollScreen header={header} footer={<form.SubmitButton label={submitLabel} />}>
-        <Text color="muted" className="mb-1 px-1">{t('camera.login.description', { host })}</Text>
+        <Text color="muted" className="mb-1 px-1">{t('camera.login.description')}</Text>
         <form.AppField name="username">
           {field => <field.TextField label={t('camera.form.username')} {...VERBATIM_INPUT_PROPS} />}
         </form.AppField>
         <form.AppField name="password">
-          {field => <field.TextField label={t('camera.form.password')} secureTextEntry {...VERBATIM_INPUT_PROPS} />}
+          {field => <field.TextField label={t('camera.form.password')} hint={t('camera.login.passwordHint', { host })} secureTextEntry {...VERBATIM_INPUT_PROPS} />}
         </form.AppField>
         {hasTokenField && (
           <form.AppField name="token">

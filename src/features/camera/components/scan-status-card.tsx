@@ -3,6 +3,7 @@ import type { ScanStatus } from '../hooks/use-camera-scan';
 import type { IconName, Tone } from '@/components/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ProgressBar } from '@/components/base/progress-bar';
 import { Card, IconTile, Text } from '@/components/ui';
 import { useAnnounceOnChange } from '@/hooks/use-announce-on-change';
 
@@ -26,17 +27,7 @@ export function ScanStatusCard({ status, percentage }: { status: ScanStatus; per
       <Text role="heading" variant="heading" className="mt-2 text-center">{title}</Text>
       <Text variant="caption" color="muted" className="text-center">{t(`camera.scan.states.${status}.description`)}</Text>
       {status === 'scanning' && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('camera.scan.progress')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percentage}
-          className="mt-3 h-2 self-stretch overflow-hidden rounded-full bg-foreground/8"
-        >
-          <View className="h-full rounded-full bg-positive" style={{ width: `${percentage}%` }} />
-        </View>
+        <View className="mt-3 self-stretch"><ProgressBar label={t('camera.scan.progress')} percentage={percentage} /></View>
       )}
     </Card>
   );

@@ -10,7 +10,7 @@ const frameStyles = tv({
   variants: {
     isFullScreen: {
       true: { backdrop: 'absolute top-0 self-center' },
-      false: { backdrop: 'mx-4 mt-1 rounded-2xl', content: 'aspect-video w-full' },
+      false: { backdrop: 'mx-4 mt-1 mb-2 rounded-2xl', content: 'aspect-video w-full' },
     },
   },
 });

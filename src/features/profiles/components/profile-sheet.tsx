@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { CommandProfile } from '@/types/profile';
 import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '@/components/base/delete-button';
 import { Button, FieldMessage, ListGroup, Sheet, showNotice } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { usePanels } from '@/hooks/use-panels';
@@ -44,18 +45,6 @@ export function ProfileSheet({ profile, onClose }: ProfileSheetProps): ReactNode
     }
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('profiles.deletion.title', { name }),
-      description: t('profiles.deletion.description'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate(request);
-    }
-  }
-
   return (
     <Sheet title={name} description={describeProfileOrigin(profile, t)} onClose={onClose}>
       <ListGroup><ProfileLinks profile={profile} onNavigate={onClose} /></ListGroup>
@@ -65,12 +54,12 @@ export function ProfileSheet({ profile, onClose }: ProfileSheetProps): ReactNode
       <Button variant="secondary" icon="content-copy" label={t('profiles.duplicate')} disabled={duplication.isPending} onPress={() => duplication.mutate(request)} />
       {!isBuiltInProfile(profile) && (
         <>
-          <Button
-            variant="danger"
-            icon="trash-can-outline"
+          <DeleteButton
             label={t('profiles.deletion.button')}
+            question={t('profiles.deletion.title', { name })}
+            consequence={t('profiles.deletion.description')}
             disabled={usingPanel !== undefined || deletion.isPending}
-            onPress={() => void confirmDeletion()}
+            onConfirm={() => deletion.mutate(request)}
           />
           {usingPanel && <FieldMessage hint={t('profiles.errors.inUse', { name: usingPanel.name })} />}
         </>

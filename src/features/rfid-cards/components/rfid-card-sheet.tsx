@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { RfidCard } from '@/lib/database/schema';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteButton } from '@/components/base/setup/delete-button';
+import { DeleteButton } from '@/components/base/delete-button';
 import { FormSheet } from '@/components/base/setup/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ListGroup } from '@/components/ui';
@@ -27,7 +27,7 @@ const ZONE_OPTIONS = RFID_ZONE_INDEXES.map(zoneIndex => ({ value: zoneIndex, tit
 export function RfidCardSheet({ slot, card, onClose }: RfidCardSheetProps): ReactNode {
   const { t } = useTranslation();
   const { id: panelId } = useActivePanel();
-  const { template, canSend, getLocalOnlyHint } = useSetupTemplate('rfidSet');
+  const { template, canSend, formHint, getLocalOnlyHint } = useSetupTemplate('rfidSet');
   const { resendRecords } = useSendChanges();
   const { mutateAsync: storeCard } = useServiceMutation(saveRfidCard, { onSuccess: onClose });
   const { mutate: deleteCard } = useServiceMutation(deleteRfidCard, { onSuccess: onClose });
@@ -45,7 +45,7 @@ export function RfidCardSheet({ slot, card, onClose }: RfidCardSheetProps): Reac
   });
 
   return (
-    <FormSheet form={form} title={t('rfidCards.card', { slot })} onClose={onClose}>
+    <FormSheet form={form} title={t('rfidCards.card', { slot })} description={formHint} onClose={onClose}>
       <form.AppForm>
         <form.AppField name="label">
           {field => (

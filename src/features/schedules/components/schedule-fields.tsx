@@ -12,7 +12,7 @@ import { getDayBit, listDays } from '@/lib/protocol/schedule-periods';
 import { DAY_MASKS, DAY_PRESETS, DAYS_OF_WEEK } from '@/types/setup';
 
 const dayChipStyles = tv({
-  base: 'aspect-square max-w-12 flex-1 items-center justify-center rounded-full border',
+  base: 'aspect-square w-full max-w-12 items-center justify-center rounded-full border',
   variants: { isSelected: { true: 'border-foreground bg-foreground', false: 'border-card-border bg-surface shadow-card' } },
 });
 
@@ -26,15 +26,10 @@ function DayChip({ day, isSelected, onPress }: DayChipProps): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={t(`schedules.days.${day}`)}
-      aria-checked={isSelected}
-      hitSlop={4}
-      className={dayChipStyles({ isSelected })}
-      onPress={onPress}
-    >
-      <Text variant="label" color={isSelected ? 'inverse' : 'default'} maxFontSizeMultiplier={1.1}>{t(`schedules.shortDays.${day}`)}</Text>
+    <Touchable role="checkbox" aria-label={t(`schedules.days.${day}`)} aria-checked={isSelected} className="min-w-11 flex-1 items-center p-0.5" onPress={onPress}>
+      <View className={dayChipStyles({ isSelected })}>
+        <Text variant="label" color={isSelected ? 'inverse' : 'default'} maxFontSizeMultiplier={1.1}>{t(`schedules.shortDays.${day}`)}</Text>
+      </View>
     </Touchable>
   );
 }
@@ -48,7 +43,7 @@ export function DaysField({ hint }: { hint?: string }): ReactNode {
 
   return (
     <Section title={t('schedules.armDays')}>
-      <View className="flex-row justify-between gap-1">
+      <View className="-mx-2.5 flex-row xs:-mx-0.5">
         {DAYS_OF_WEEK.map(day => (
           <DayChip key={day} day={day} isSelected={selectedDays.includes(day)} onPress={() => field.handleChange(dayMask ^ getDayBit(day))} />
         ))}

@@ -3,7 +3,7 @@ import type { Schedule } from '@/lib/database/schema';
 import type { ScheduleFields } from '@/lib/schemas/schedule';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteButton } from '@/components/base/setup/delete-button';
+import { DeleteButton } from '@/components/base/delete-button';
 import { FormSheet } from '@/components/base/setup/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { FieldMessage, ListGroup } from '@/components/ui';
@@ -39,7 +39,7 @@ function PeriodMessage({ values, conflict }: { values: ScheduleFields; conflict:
 export function ScheduleSheet({ schedule, otherSchedules, onClose }: ScheduleSheetProps): ReactNode {
   const { t } = useTranslation();
   const { id: panelId } = useActivePanel();
-  const { getLocalOnlyHint } = useSetupTemplate('schedSet');
+  const { formHint, getLocalOnlyHint } = useSetupTemplate('schedSet');
   const { mutateAsync: storeSchedule } = useServiceMutation(saveSchedule, { onSuccess: onClose });
   const { mutate: removeSchedule } = useServiceMutation(deleteSchedule, { onSuccess: onClose });
   const findConflict = (values: ScheduleFields): Schedule | null => findOverlappingSchedule(values, otherSchedules);
@@ -54,7 +54,7 @@ export function ScheduleSheet({ schedule, otherSchedules, onClose }: ScheduleShe
   });
 
   return (
-    <FormSheet form={form} title={t(schedule ? 'schedules.edit' : 'schedules.new')} onClose={onClose}>
+    <FormSheet form={form} title={t(schedule ? 'schedules.edit' : 'schedules.new')} description={formHint} onClose={onClose}>
       <form.AppForm>
         <form.AppField name="mode">
           {field => <field.ChipField label={t('schedules.mode')} hint={getLocalOnlyHint('armMode')} options={modeOptions} />}

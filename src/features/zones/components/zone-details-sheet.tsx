@@ -8,7 +8,7 @@ function DetailRow({ title, value }: { title: string; value: string }): ReactNod
   return <ListRow title={title} trailing={<Text color="muted" className="max-w-40 text-right">{value}</Text>} />;
 }
 
-/** The read-only view of a zone, for control-only mode. */
+/** The read-only view of a zone, for control-only mode. It omits the default settings of a zone that is not set up. */
 export function ZoneDetailsSheet({ zone, onClose }: { zone: Zone; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useTimeFormat();
@@ -18,11 +18,15 @@ export function ZoneDetailsSheet({ zone, onClose }: { zone: Zone; onClose: () =>
   return (
     <Sheet title={title} description={t('zones.readOnly')} onClose={onClose}>
       <ListGroup>
-        <DetailRow title={t('zones.sensorType')} value={t(`zones.sensorTypes.${zone.sensorType}`)} />
-        <DetailRow title={t('zones.attribute')} value={t(`zones.attributes.${zone.attribute}.title`)} />
-        <DetailRow title={t('zones.bypass.title')} value={formatSwitch(zone.bypass)} />
-        <DetailRow title={t('zones.delayAlarm.title')} value={formatSwitch(zone.delayAlarm)} />
-        <DetailRow title={t('zones.siren.title')} value={formatSwitch(zone.siren)} />
+        {zone.name !== '' && (
+          <>
+            <DetailRow title={t('zones.sensorType')} value={t(`zones.sensorTypes.${zone.sensorType}`)} />
+            <DetailRow title={t('zones.attribute')} value={t(`zones.attributes.${zone.attribute}.title`)} />
+            <DetailRow title={t('zones.bypass.title')} value={formatSwitch(zone.bypass)} />
+            <DetailRow title={t('zones.delayAlarm.title')} value={formatSwitch(zone.delayAlarm)} />
+            <DetailRow title={t('zones.siren.title')} value={formatSwitch(zone.siren)} />
+          </>
+        )}
         {zone.doorState !== 'unknown' && <DetailRow title={t('zones.doorState')} value={t(`zones.doorStates.${zone.doorState}`)} />}
         <DetailRow title={t('zones.lastContact')} value={zone.lastSeenAt === null ? t('common.unknown') : formatInstant(zone.lastSeenAt)} />
       </ListGroup>

@@ -62,10 +62,10 @@ export function ZoneForm({ zone, hasNextZone, header, children, onSubmit }: Zone
     },
   });
 
-  /** Keeps an attribute that the user chose in this form. */
+  /** Keeps an attribute that the user chose in this form, and the saved attribute of the saved sensor type. */
   function suggestAttribute(newSensorType: SensorType): void {
     if (!form.getFieldMeta('attribute')?.isDirty) {
-      form.setFieldValue('attribute', USUAL_ATTRIBUTES[newSensorType], { dontUpdateMeta: true });
+      form.setFieldValue('attribute', newSensorType === zone.sensorType ? zone.attribute : USUAL_ATTRIBUTES[newSensorType], { dontUpdateMeta: true });
     }
   }
 
@@ -78,10 +78,10 @@ export function ZoneForm({ zone, hasNextZone, header, children, onSubmit }: Zone
   const footer = (
     <>
       <View className="flex-row items-center gap-2">
-        <View className="grow"><form.SubmitButton variant="secondary" label={t('common.save')} meta="close" /></View>
+        <View className="grow"><form.SubmitButton variant={canSend ? 'secondary' : 'primary'} label={t('common.save')} meta="close" /></View>
         {hasNextZone && <View className="shrink grow"><form.SubmitButton variant="secondary" label={t('zones.saveAndNext')} meta="next" /></View>}
       </View>
-      <form.SubmitButton label={t('sync.sendToPanel')} disabled={!canSend} meta="send" />
+      <form.SubmitButton variant={canSend ? 'primary' : 'secondary'} label={t('sync.sendToPanel')} disabled={!canSend} meta="send" />
     </>
   );
 

@@ -1,7 +1,7 @@
 import type { Camera } from '@/lib/database/schema';
-import { useActivePanel } from '@/hooks/use-active-panel';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { listCameras } from '@/lib/services/camera/camera-query.service';
+import { useActivePanel } from './use-active-panel';
+import { useDatabaseQuery } from './use-database-query';
 
 export function useCameras(): Camera[] {
   const panel = useActivePanel();

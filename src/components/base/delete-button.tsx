@@ -7,10 +7,13 @@ type DeleteButtonProps = {
   label: string;
   question: string;
   consequence: string;
+  disabled?: boolean;
+  className?: string;
   onConfirm: () => void;
 };
 
-export function DeleteButton({ label, question, consequence, onConfirm }: DeleteButtonProps): ReactNode {
+/** Asks `question` before it calls `onConfirm`. */
+export function DeleteButton({ question, consequence, onConfirm, ...buttonProps }: DeleteButtonProps): ReactNode {
   const { t } = useTranslation();
 
   async function confirmDeletion(): Promise<void> {
@@ -19,5 +22,5 @@ export function DeleteButton({ label, question, consequence, onConfirm }: Delete
     }
   }
 
-  return <Button variant="danger" icon="trash-can-outline" label={label} onPress={() => void confirmDeletion()} />;
+  return <Button variant="danger" icon="trash-can-outline" {...buttonProps} onPress={() => void confirmDeletion()} />;
 }
