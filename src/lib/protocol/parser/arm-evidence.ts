@@ -37,13 +37,30 @@ function isSettingValue(clause: Clause): boolean {
   return isSwitch || hasSequence(clause, [['time'], ['time']]) || clause.some(term => term.concept === 'number' && term.number === 0);
 }
 
-function isVoid(clause: Clause): boolean {
-  return hasConcept(clause, VOIDING_CONCEPTS) || hasUnknownQualifier(clause) || isSettingValue(clause);
+/** A keyword alone after a setup record is a value of that record: "Timer 1⏎Armed 22:00", "Zone 3, away arm". */
+function isRecordValue(clause: Clause, previousClause: Clause): boolean {
+  const followsRecord = previousClause.length > 0 && hasOnlyConcepts(previousClause, ['timer', 'phoneNumber', 'sensor']);
+  return followsRecord && hasOnlyConcepts(clause, [...ARM_KEYWORDS, 'time']);
+}
+
+function isVoid(clause: Clause, previousClause: Clause = []): boolean {
+  return hasConcept(clause, VOIDING_CONCEPTS) || hasUnknownQualifier(clause) || isSettingValue(clause) || isRecordValue(clause, previousClause);
+}
+
+/** "Arm at 22:00" is how a timer is written. A report also names who armed. */
+function isTimerEntry(clause: Clause): boolean {
+  return hasSequence(clause.slice(-2), [ARM_VERBS, ['time']]) && !hasConcept(clause, ['agent', 'card']);
+}
+
+/** A verb alone may be the echo of a command that the next clause declines: "Arm, zone 3 open", "ARM⏎Busy". */
+function isDeclinedEcho(clause: Clause, nextClause: Clause): boolean {
+  return hasOnlyConcepts(clause, [...ARM_VERBS, 'time']) && hasConcept(nextClause, [...DENYING_CONCEPTS, 'unknown', 'open', 'doorOpen']);
 }
 
 /** An echoed command is a report only if the panel adds that it succeeded. */
-function isVerbReport(clause: Clause): boolean {
-  return hasOnlyConcepts(clause, hasConcept(clause, ['success']) ? [...VERB_REPORT_CONCEPTS, 'echo', 'number'] : VERB_REPORT_CONCEPTS);
+function isVerbReport(clause: Clause, nextClause: Clause = []): boolean {
+  const allowedConcepts: Concept[] = hasConcept(clause, ['success']) ? [...VERB_REPORT_CONCEPTS, 'echo', 'number'] : VERB_REPORT_CONCEPTS;
+  return hasOnlyConcepts(clause, allowedConcepts) && !isTimerEntry(clause) && !isDeclinedEcho(clause, nextClause);
 }
 
 /** True for a text that instructs ("To leave, arm") or acknowledges a timer ("Arm 22:00 OK"). */
@@ -51,11 +68,19 @@ function isInstructionOrTimer(terms: Term[]): boolean {
   return hasConcept(terms, ['hypothetical', 'question', 'timer']) || (hasSequence(terms, [ARM_VERBS, ['time']]) && hasConcept(terms, ['success']));
 }
 
+/** In "1. Arm", the full stop makes the item number a clause. */
+function isNumberedMenu(clauses: Clause[]): boolean {
+  return clauses.some(clause => hasOnlyConcepts(clause, ['number']));
+}
+
 /** Returns the arm keywords that are certainly reports. */
 export function listCertainKeywords(clauses: Clause[]): Term[] {
-  const canVerbsReport = !isInstructionOrTimer(clauses.flat());
-  return clauses.filter(clause => hasConcept(clause, ARM_KEYWORDS) && !isVoid(clause)).flatMap((clause) => {
-    const concepts = canVerbsReport && isVerbReport(clause) ? ARM_KEYWORDS : ARM_PARTICIPLES;
+  const canVerbsReport = !isInstructionOrTimer(clauses.flat()) && !isNumberedMenu(clauses);
+  return clauses.flatMap((clause, index) => {
+    if (!hasConcept(clause, ARM_KEYWORDS) || isVoid(clause, clauses[index - 1])) {
+      return [];
+    }
+    const concepts = canVerbsReport && isVerbReport(clause, clauses[index + 1]) ? ARM_KEYWORDS : ARM_PARTICIPLES;
     return clause.filter(term => concepts.includes(term.concept));
   });
 }

@@ -3,7 +3,7 @@ import type { Segment } from './phrase-trie';
 import type { Concept, Term } from './terms';
 import { createTrie, insertPath, replacePhrases } from './phrase-trie';
 import { createSensorTerm, tagTerms } from './tag-terms';
-import { ARM_KEYWORDS, hasConcept, hasOnlyConcepts } from './terms';
+import { ARM_KEYWORDS, hasConcept } from './terms';
 import { tokenizeText } from './tokenize-text';
 
 export type Names = {
@@ -14,17 +14,15 @@ export type Names = {
 type Name = { tokens: string[]; term: Term; hasZoneCode?: boolean };
 
 /** Masking one of these could turn a denial into a report. */
-const DENYING_CONCEPTS: Concept[] = ['negation', 'no', 'none', 'notArmed', 'failure', 'fault', 'refusal', 'hypothetical', 'question'];
+const UNMASKABLE_CONCEPTS: Concept[] = ['negation', 'no', 'none', 'notArmed', 'failure', 'fault', 'refusal', 'hypothetical', 'question'];
 
 const ARM_CONCEPTS: Concept[] = [...ARM_KEYWORDS, 'mode', 'set', 'away', 'stay'];
 
 /** What a text says about a named zone or panel, apart from its arm state. */
-const ALERT_CONCEPTS: Concept[] = [
+const ZONE_REPORT_CONCEPTS: Concept[] = [
   ...['alarm', 'triggered', 'activated', 'tamper', 'open', 'closed', 'bypassed', 'lost', 'restored', 'saved'] as const,
   ...['battery', 'mains', 'voltage', 'line', 'powerFail', 'lowBattery', 'sensorLost'] as const,
 ];
-
-const HEADING_END_PATTERN = /^(?::|\d+\D)/;
 
 function joinTokens(tokens: string[]): string {
   return ` ${tokens.join(' ')} `;
@@ -38,7 +36,7 @@ function listNames({ panelName, zones }: Names): Name[] {
 /** True if the panel's own wording could contain the tokens of `name`. */
 function isAmbiguous(name: Name, lexicon: Lexicon): boolean {
   const hasOwnWord = name.tokens.some(token => /^\D{2}/.test(token) && !lexicon.tokens.has(token));
-  return !hasOwnWord || hasConcept(tagTerms(name.tokens, lexicon), DENYING_CONCEPTS);
+  return !hasOwnWord || hasConcept(tagTerms(name.tokens, lexicon), UNMASKABLE_CONCEPTS);
 }
 
 /** A name such as "Alarm" or "3" would hide the alert itself. */
@@ -54,7 +52,7 @@ function includeZoneCode(name: Name, joinedTokens: string): Name {
 
 /** True for a zone's name alone, and for an alert that says nothing about arming. */
 function isAboutZone(terms: Term[]): boolean {
-  return terms.every(term => term.citesSensor) || (hasConcept(terms, ALERT_CONCEPTS) && !hasConcept(terms, ARM_CONCEPTS));
+  return terms.every(term => term.citesSensor) || (hasConcept(terms, ZONE_REPORT_CONCEPTS) && !hasConcept(terms, ARM_CONCEPTS));
 }
 
 function replaceNames(tokens: string[], names: Name[]): Segment[] {
@@ -65,14 +63,6 @@ function replaceNames(tokens: string[], names: Name[]): Segment[] {
     node.term = node.term ? { concept: name.term.concept } : name.term;
   }
   return replacePhrases(tokens, trie);
-}
-
-/** Removes a heading of unknown words up to a colon or a date, as in "Elm Road 4: Disarm". It is the panel's name for itself. */
-export function removeHeading(segments: Segment[], lexicon: Lexicon): Segment[] {
-  const bodyIndex = segments.findIndex(segment => typeof segment === 'string' && HEADING_END_PATTERN.test(segment)) + 1;
-  const headingTerms = tagTerms(segments.slice(0, bodyIndex), lexicon);
-  const isName = hasConcept(headingTerms, ['unknown']) && hasOnlyConcepts(headingTerms, ['unknown', 'number', 'time', 'date']);
-  return isName ? segments.slice(bodyIndex) : segments;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { parseText } from '@@/tests/support/parse-text';
 
 describe.each([
-  ['alarm', ['Outdoor alarm', 'Your home alarm has been activated', 'Water leak detected', 'Alarm on zone 2', 'Alarm W3 Back porch', 'Please note alarm in zone 3', 'Alarma de robo', 'Détection de fumée', 'Einbruchalarm']],
+  ['alarm', ['Outdoor alarm', 'Wired activated(1)', 'Your home alarm has been activated', 'Water leak detected', 'Alarm on zone 2', 'Alarm W3 Back porch', 'Please note alarm in zone 3', 'Alarma de robo', 'Détection de fumée', 'Einbruchalarm']],
   ['tamper', ['Zone 1 tamper alarm', 'Case opened', 'Sabotaje', 'Autoprotection centrale']],
   ['powerFail', ['Mains lost', 'No power', 'Alarm!\nAC: off', 'Fallo de red', 'Coupure secteur', 'Netzausfall']],
   ['lowBattery', ['Panel low battery', 'Battery voltage low: 10.9V', 'Battery low please replace', 'Batería baja', 'Batterie faible', 'Akku fast leer']],
@@ -10,7 +10,7 @@ describe.each([
   ['sensorLost', ['W5 sensor lost', 'Zone 4 not responding', 'Perte liaison détecteur', 'Melder nicht erreichbar']],
   ['lineCut', ['Telephone line trouble', 'Fallo de línea', 'Coupure ligne']],
   ['rfid', ['Card 3', 'Tarjeta 2']],
-  ['other', ['Alarm cancelled', 'Alarm time 3 min', 'Alarms: none', 'No tamper', 'Low battery alert disabled', 'Power not restored', 'GSM signal lost', 'If the power fails']],
+  ['other', ['Alarm cancelled', 'Alarm time 3 min', 'Alarms: none', 'No tamper', 'Low battery alert disabled', 'Power not restored', 'GSM signal lost', 'If the power fails', 'Area 1 not armed, open zones: 3']],
 ])('%s', (expectedType, texts) => {
   it.each(texts)('is the type of %j', (text) => {
     expect(parseText(text)).toMatchObject({ type: expectedType, armState: null, recoveredFault: null, isRejection: false });
@@ -51,6 +51,7 @@ describe('zones', () => {
     ['Intrusion h02', 'H2'],
     ['Intrusion zone: 009', 'W9'],
     ['07 zone alarm', 'W7'],
+    ['Alarm zone 3 - 22:15', 'W3'],
     ['Wired zone 2 triggered', 'H2'],
     ['Alarme zone filaire 1', 'H1'],
     ['Intrusion\nArea 1\nZone 12', 'W12'],

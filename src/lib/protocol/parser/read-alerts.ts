@@ -75,6 +75,11 @@ function getAlertKey({ meaning, rank, zoneCode }: Alert): string {
   return `${faultType ?? rank} ${zoneCode}`;
 }
 
+/** In "Not armed, open zones: 3", the open door is a reason, and no zone can record it. */
+function isArmingObstacle({ meaning, zoneCode }: Alert, clauses: Clause[]): boolean {
+  return meaning === 'doorOpen' && zoneCode === null && hasConcept(clauses.flat(), ['notArmed']);
+}
+
 /** Returns the alerts, most important first. Of a fault and its recovery, only the later one remains. */
 export function readAlerts(clauses: Clause[]): Alert[] {
   const assertions = clauses.map(selectAssertedTerms);
@@ -91,5 +96,5 @@ export function readAlerts(clauses: Clause[]): Alert[] {
       }
     }
   }
-  return [...alertsByKey.values()].sort((first, second) => first.rank - second.rank);
+  return [...alertsByKey.values()].filter(alert => !isArmingObstacle(alert, clauses)).sort((first, second) => first.rank - second.rank);
 }

@@ -1,7 +1,7 @@
 import type { Clause, Concept, Term } from './terms';
 import type { PhraseMeaning } from '@/types/profile';
 import { listCertainKeywords, listPossibleKeywords } from './arm-evidence';
-import { hasConcept } from './terms';
+import { hasConcept, hasSequence } from './terms';
 
 type ArmMeaning = Extract<PhraseMeaning, 'armed' | 'away' | 'home' | 'disarmed'>;
 
@@ -21,11 +21,17 @@ function hasUnattachedMode(terms: Term[]): boolean {
   return terms.some((term, index) => term.concept === 'stay' || (term.concept === 'home' && terms[index + 1]?.concept !== 'system'));
 }
 
-/** True for "area 1 armed, area 2 idle", where a partition has a state that the vocabulary lacks. */
+/** True for "pet mode armed", which may protect only a part of the premises. */
+function hasUnknownMode(clause: Clause): boolean {
+  return hasConcept(clause, ['armed']) && hasSequence(clause, [['unknown'], ['mode']]);
+}
+
+/** True if a partition has a state that the text omits ("1 of 4 areas armed") or the vocabulary lacks ("area 2 idle"). */
 function hasUnreadPartition(terms: Term[], keywordCount: number): boolean {
   // The report of a bypassed zone names its partition too.
   const bypassCount = terms.filter(term => term.concept === 'bypassed').length;
-  return terms.filter(term => term.concept === 'partition').length > keywordCount + bypassCount;
+  const partitionCount = terms.filter(term => term.concept === 'partition').length;
+  return partitionCount > keywordCount + bypassCount || hasSequence(terms, [['number'], ['number'], ['partition']]);
 }
 
 /** Plain "armed" agrees with either mode, so it is omitted next to one. */
@@ -47,6 +53,6 @@ export function readArmState(clauses: Clause[]): ArmMeaning | null {
   }
   const hasConflict = listMeanings(listPossibleKeywords(clauses)).some(possibleMeaning => possibleMeaning !== meaning);
   const isContradicted = meaning !== 'disarmed' && hasConcept(terms, ['notArmed', 'ready', 'cancelled']);
-  const isModeUncertain = meaning === 'armed' && hasUnattachedMode(terms);
+  const isModeUncertain = meaning === 'armed' && (hasUnattachedMode(terms) || clauses.some(hasUnknownMode));
   return hasConflict || isContradicted || isModeUncertain ? null : meaning;
 }

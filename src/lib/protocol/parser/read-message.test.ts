@@ -49,7 +49,7 @@ describe('acknowledgements', () => {
 });
 
 describe('rejections', () => {
-  it.each(['Password error', 'Access denied', 'Not saved', 'Contraseña incorrecta', 'Code erroné', 'Befehl ungültig'])('reads "%s"', (text) => {
+  it.each(['Password error', 'Arm blocked by open window', 'No permission', 'Access denied', 'Not saved', 'Contraseña incorrecta', 'Code erroné', 'Befehl ungültig'])('reads "%s"', (text) => {
     expect(parseText(text)).toMatchObject({ type: 'other', isRejection: true });
   });
 

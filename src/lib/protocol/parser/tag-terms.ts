@@ -7,6 +7,7 @@ import { replacePhrases } from './phrase-trie';
 const TOKEN_CONCEPTS: [RegExp, Concept][] = [
   [/^[\n.,;!|]/, 'boundary'],
   [/^[:*]/, 'stopWord'],
+  [/^-/, 'none'],
   [/^\?/, 'question'],
   [/^¿/, 'hypothetical'],
   [/^(?:••|#)/, 'echo'],

@@ -48,6 +48,7 @@ type Qualifier
     | 'question'
     | 'setting'
     | 'echo' // A masked password or the word "command", which marks a repeated command.
+    | 'entry' // With a number, it labels a stored value or a past event: "message 1", "key 2", "record 12".
     | 'listing' // A help menu or a log, whose entries are not reports.
     | 'duration';
 

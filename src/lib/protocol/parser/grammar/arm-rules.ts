@@ -29,13 +29,16 @@ export const ARM_RULES: GrammarRule[] = [
   [['alarm'], ['status'], 'status'],
   [['alarm'], ['mode'], 'mode'],
   [['partition'], ['number', 'unknown'], 'partition'],
-  [['agent'], ['agent', 'number', 'unknown', 'echo', 'setting', 'timer', 'phoneNumber', 'device'], 'agent'],
+  [['agent'], ['agent', 'number', 'unknown', 'echo', 'entry', 'setting', 'timer', 'phoneNumber', 'device'], 'agent'],
 
   // "Alarm armed" is about the system, and "zone 3 armed" is not.
   ...[...ARM_KEYWORDS, 'notArmed' as const].map((keyword): GrammarRule => [['alarm'], [keyword], keyword]),
   [['sensor'], ARMED_KEYWORDS, 'sensor'],
   [['sensor'], ['disarmed', 'disarm'], 'notArmed'],
   [['device', 'relay', 'rfidSwitch'], ARM_KEYWORDS, 'irrelevant'],
+
+  // "Armed message: …"
+  [ARM_KEYWORDS, ['entry'], 'setting'],
 
   // "Not armed", "armed: no", "area 2 off", "arm failed"
   [['negation', 'no', 'none'], [...ARMED_KEYWORDS, 'ready'], 'notArmed'],

@@ -19,7 +19,9 @@ export const REPLY_RULES: GrammarRule[] = [
   [['phoneNumber'], ['phoneNumber', 'number'], 'phoneNumber'],
   [['number'], ['timeUnit'], 'duration'],
 
-  // "Power failure SMS: on"
+  // "Power failure SMS: on", "message 1: …", "output 1: system armed"
+  [['entry'], ['number'], 'setting'],
+  [['relay'], ['system', 'partition'], 'setting'],
   [['setting'], ['on', 'enabled'], 'enabled'],
   [['setting'], ['off', 'disabled'], 'disabled'],
 

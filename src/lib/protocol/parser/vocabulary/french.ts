@@ -78,6 +78,7 @@ export const FRENCH_VOCABULARY: Vocabulary = {
     'arme|désarme le|l',
   ],
   setting: ['réglage|réglages|paramètre|paramètres|temporisation|délai|durée|heure|nom|essai|mémoire'],
+  entry: ['touche|bouton'],
   echo: ['commande'],
   listing: ['commandes|exemple|historique|journal', 'aide :'],
   timeUnit: ['seconde|secondes|heures'],

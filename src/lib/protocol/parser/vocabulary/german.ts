@@ -61,6 +61,7 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     'ist die|das|der',
   ],
   setting: ['einstellung|einstellungen|konfiguration|verzögerung|ausgangsverzögerung|zeit|dauer'],
+  entry: ['taste|eintrag'],
   echo: ['befehl'],
   listing: ['befehle|beispiel|verlauf|protokoll|ereignisspeicher', 'hilfe :'],
   timeUnit: ['sek|sekunden|minuten|stunden'],
@@ -68,7 +69,13 @@ export const GERMAN_VOCABULARY: Vocabulary = {
   success: ['erfolgreich|erfolgt|ausgeführt|ausgefuehrt|bestätigt|erledigt'],
   accepted: ['akzeptiert'],
   saved: ['gespeichert|übernommen|geändert|geaendert|programmiert|eingestellt|eingelernt|gelöscht'],
-  refusal: ['falsch|falsches|falscher|falsche|ungültig|ungültiger|ungültige|ungueltig|ungueltiger|abgelehnt|verweigert|verhindert|unmöglich|erfolglos', 'nicht möglich|moeglich|erlaubt|berechtigt|erkannt', 'unbekannter befehl', 'kann|konnte nicht'],
+  refusal: [
+    'falsch|falsches|falscher|falsche|ungültig|ungültiger|ungültige|ungueltig|ungueltiger|abgelehnt|verweigert|verhindert|unmöglich|erfolglos',
+    'nicht möglich|moeglich|erlaubt|berechtigt|erkannt',
+    'unbekannter befehl',
+    'kann|konnte nicht',
+    'scharfschaltung|schärfung blockiert|gesperrt',
+  ],
 
   alarmOn: ['alarm aktiviert'],
   triggered: ['ausgelöst|ausgeloest|einbruch|einbruchalarm|einbruchsalarm|überfall|überfallalarm|panik|panikalarm|notruf|feuer|feueralarm|brand|brandalarm|rauch|rauchalarm|gasalarm|wasseralarm|bewegung'],

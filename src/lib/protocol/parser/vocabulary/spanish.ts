@@ -71,6 +71,7 @@ export const SPANISH_VOCABULARY: Vocabulary = {
     'arme|desarme el|la|su',
   ],
   setting: ['ajuste|ajustes|configuración|retardo|retraso|tiempo|hora|nombre|prueba|memoria'],
+  entry: ['tecla|botón|mensaje'],
   echo: ['comando|orden'],
   listing: ['comandos|ejemplo|historial', 'ayuda :'],
   timeUnit: ['seg|segundos|minuto|minutos|horas'],
