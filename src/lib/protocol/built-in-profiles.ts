@@ -107,6 +107,9 @@ export const BUILT_IN_PROFILES: CommandProfile[] = [
   }),
 ];
 
+/** The highest zone number that `zoneSet` accepts, by the id of each built-in profile whose panel has fewer than 32 zones. */
+export const MAX_ZONE_NUMBERS: Partial<Record<string, number>> = { 'king-pigeon-k2': 16 };
+
 export function isBuiltInProfile(profile: CommandProfile): boolean {
   return profile.id === profile.baseProfileId;
 }

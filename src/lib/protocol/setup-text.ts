@@ -2,13 +2,18 @@ import type { SetupRecord } from './setup-record';
 import type { TemplateValues } from './template';
 import type { CommandProfile } from '@/types/profile';
 import { ZONE_CODES } from '@/types/zone';
+import { MAX_ZONE_NUMBERS } from './built-in-profiles';
 import { isInactiveSlot } from './setup-record';
 import { PLACEHOLDERS, splitTemplate, usesPlaceholder } from './template';
 
 /** Why a template cannot carry a record. */
-export type BlockReason = 'noTemplate' | 'cannotClear' | 'separatorInName';
+export type BlockReason = 'noTemplate' | 'unsupportedZone' | 'cannotClear' | 'separatorInName';
 
-/** Two digits. The wired zones follow the wireless ones, as 31 and 32. */
+/** The wired zones follow the wireless ones, as 31 and 32. */
+function getZoneNumber(zoneCode: string): number {
+  return ZONE_CODES.indexOf(zoneCode) + 1;
+}
+
 function formatZoneNumber(zoneNumber: number): string {
   return String(zoneNumber).padStart(2, '0');
 }
@@ -19,7 +24,7 @@ export function getTemplateValues(record: SetupRecord, { attributeCodes }: Comma
     case 'zoneSet':
       return {
         zone: record.code,
-        zoneNumber: formatZoneNumber(ZONE_CODES.indexOf(record.code) + 1),
+        zoneNumber: formatZoneNumber(getZoneNumber(record.code)),
         name: record.name,
         attr: attributeCodes[record.attribute] ?? record.attribute,
         bypass: record.bypass,
@@ -61,6 +66,9 @@ export function findBlockReason(record: SetupRecord, profile: CommandProfile): B
   const template = profile.templates[record.action];
   if (template === '') {
     return 'noTemplate';
+  }
+  if (record.action === 'zoneSet' && getZoneNumber(record.code) > (MAX_ZONE_NUMBERS[profile.baseProfileId] ?? ZONE_CODES.length)) {
+    return 'unsupportedZone';
   }
   // Without {enabled}, the command for a deleted schedule would set the timer again.
   if (isInactiveSlot(record) && !usesPlaceholder(template, record.action === 'schedSet' ? 'enabled' : 'num')) {
