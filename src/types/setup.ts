@@ -23,6 +23,16 @@ export const SCHEDULE_POSITIONS = [1, 2, 3, 4];
 export const SCHEDULE_MODES = ['away', 'home'] as const;
 export type ScheduleMode = typeof SCHEDULE_MODES[number];
 
+export type ScheduleTimes = {
+  /** Bitmask of the arm days: Monday is 1, Sunday is 64. */
+  days: number;
+  /** "HH:MM". */
+  armTime: string;
+  /** On the next day if it is earlier than `armTime`. */
+  disarmTime: string;
+  mode: ScheduleMode;
+};
+
 /** In the bit order of `Schedule.days`. */
 export const DAYS_OF_WEEK = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const;
 export type DayOfWeek = typeof DAYS_OF_WEEK[number];

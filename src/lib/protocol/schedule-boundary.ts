@@ -1,10 +1,8 @@
 import type { Dayjs } from 'dayjs';
-import type { Schedule } from '@/lib/database/schema';
 import type { KnownArmState } from '@/types/panel';
+import type { ScheduleTimes } from '@/types/setup';
 import dayjs from 'dayjs';
 import { isOvernight } from './schedule-periods';
-
-type ScheduleTimes = Pick<Schedule, 'days' | 'armTime' | 'disarmTime' | 'mode'>;
 
 /** An instant at which the panel's weekly timer changes the arm state. */
 export type ScheduleBoundary = { at: number; armState: KnownArmState };

@@ -1,4 +1,4 @@
-import type { AlertNumberKind, ScheduleMode, SyncAttempt, SyncStatus } from '@/types/setup';
+import type { AlertNumberKind, ScheduleMode, ScheduleTimes, SyncAttempt, SyncStatus } from '@/types/setup';
 import type { DoorState, SensorType, ZoneAttribute } from '@/types/zone';
 import { integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 import { panelChildColumns } from './panels';
@@ -53,6 +53,8 @@ export const schedules = sqliteTable('schedules', {
   disarmTime: text().notNull(),
   mode: text().$type<ScheduleMode>().notNull(),
   enabled: integer({ mode: 'boolean' }).notNull(),
+  /** The earlier values of this slot, which the panel may run until it confirms the current ones. */
+  previousTimes: text({ mode: 'json' }).$type<ScheduleTimes[]>().notNull().default([]),
   ...syncColumns,
   ...clearableSlotColumns,
 }, table => [unique().on(table.panelId, table.position)]);

@@ -49,6 +49,12 @@ describe('replacing a panel', () => {
     expect(listSyncStatuses(oldPhone)).toEqual(['confirmed', 'unsent']);
   });
 
+  it('resets the status of records that were sent with another profile', async () => {
+    await importSetupText(oldPhone.dependencies, editSampleSetup(setup => setup.panels[0].profileId = 'risco-lightsys'));
+
+    expect(listSyncStatuses(oldPhone)).toEqual(['unsent', 'unsent']);
+  });
+
   it('warns about a removed schedule that the panel holds', async () => {
     await importSetupText(oldPhone.dependencies, editSampleSetup(setup => setup.panels[0].schedules.pop()));
 

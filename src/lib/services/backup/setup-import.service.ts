@@ -5,14 +5,12 @@ import type { AppDependencies } from '@/lib/dependencies';
 import type { CameraSetup, PanelSetup, SetupFile } from '@/lib/schemas/setup-file';
 import type { CommandProfile } from '@/types/profile';
 import dayjs from 'dayjs';
-import { eq } from 'drizzle-orm';
 import { createId } from '@/lib/database/create-id';
-import { panels } from '@/lib/database/schema';
 import { UserFacingError } from '@/lib/errors';
 import { readSetupFile } from '@/lib/schemas/setup-file-codec';
 import { deleteSnapshotFiles } from '@/lib/services/camera/camera-snapshot.service';
 import { listPanels } from '@/lib/services/panel/panel-query.service';
-import { insertPanel } from '@/lib/services/panel/panel.service';
+import { insertPanel, updatePanelRow } from '@/lib/services/panel/panel.service';
 import { authenticateIfAppLockOrControlOnly } from '@/lib/services/security/access.service';
 import { listPasswords } from '@/lib/services/security/password.service';
 import { commitWithSecrets, getCameraCredentialsKey } from '@/lib/services/security/secret.service';
@@ -94,9 +92,7 @@ function writePanel(database: Database, { filePanel, storedPanel }: PanelMatch, 
     // The id is new, so a password that survived a reinstall in the iOS keychain is not reused.
     return insertPanel(database, { ...values, id: createId(), controlOnly: filePanel.controlOnly }).id;
   }
-  const controlOnly = storedPanel.controlOnly || filePanel.controlOnly;
-  const isProfileNoticeDismissed = storedPanel.isProfileNoticeDismissed && profileId === storedPanel.profileId;
-  database.update(panels).set({ ...values, controlOnly, isProfileNoticeDismissed }).where(eq(panels.id, storedPanel.id)).run();
+  updatePanelRow(database, storedPanel, { ...values, controlOnly: storedPanel.controlOnly || filePanel.controlOnly });
   return storedPanel.id;
 }
 

@@ -1,14 +1,19 @@
 import type { Database } from '@/lib/database/database';
 import type { Command, Panel } from '@/lib/database/schema';
 import type { ControlTarget } from '@/lib/protocol/control-actions';
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import { commands } from '@/lib/database/schema';
+import { getConfirmationDeadline } from '@/lib/protocol/confirmation-window';
 
 type CommandFilter = {
   panelId: string;
   target: ControlTarget;
   limit: number;
 };
+
+export function listCommands(database: Database, commandIds: string[]): Command[] {
+  return database.select().from(commands).where(inArray(commands.id, [...new Set(commandIds)])).all();
+}
 
 /** Returns the commands for `target` that may have reached the panel, newest first. */
 export function listNewestCommands(database: Database, { panelId, target, limit }: CommandFilter): Command[] {
@@ -25,6 +30,21 @@ export function findNewestCommand(database: Database, panelId: string, target: C
   return listNewestCommands(database, { panelId, target, limit: 1 })[0] ?? null;
 }
 
+/**
+ * True if a text at `evidenceAt` shows that the failed `command` had no effect. Inside the window of a command that
+ * timed out, only the reply to a later query does: any other text may be the delayed reply to an earlier command.
+ */
+function isOutdatedByEvidence(database: Database, command: Command, evidenceAt: number | null): boolean {
+  if (evidenceAt === null || evidenceAt <= command.createdAt || evidenceAt > Date.now()) {
+    return false;
+  }
+  if (command.failureReason !== 'timeout' || command.action === 'query' || evidenceAt >= getConfirmationDeadline(command)) {
+    return true;
+  }
+  const query = findNewestCommand(database, command.panelId, 'query');
+  return query?.state === 'confirmed' && query.sequence > command.sequence;
+}
+
 /** Returns the newest command for `target` if it awaits a reply, or is unconfirmed with no evidence since. */
 export function findOutstandingCommand(database: Database, panel: Panel, target: ControlTarget): Command | null {
   const command = findNewestCommand(database, panel.id, target);
@@ -32,6 +52,5 @@ export function findOutstandingCommand(database: Database, panel: Panel, target:
     return null;
   }
   const evidenceAt = target === 'arm' || target === 'query' ? panel.armStateAt : panel[`${target}At`];
-  const hasNewerEvidence = evidenceAt !== null && command.createdAt < evidenceAt && evidenceAt <= Date.now();
-  return command.state === 'failed' && hasNewerEvidence ? null : command;
+  return command.state === 'failed' && isOutdatedByEvidence(database, command, evidenceAt) ? null : command;
 }

@@ -107,6 +107,12 @@ export function settleCommand(database: Database, command: Command, reply: Parse
   database.update(panels).set({ isProfileNoticeDismissed: true }).where(eq(panels.id, command.panelId)).run();
 }
 
+/** Makes a settled command wait for a reply again, unless its window is over. The caller owns the transaction. */
+export function reopenCommand(database: Database, command: Command): void {
+  transitionCommand(database, command, { state: 'sent', failureReason: null, confirmedAt: null });
+  expireCommands(database);
+}
+
 /** Hides the banner of an unconfirmed command. */
 export function dismissCommand({ database }: AppDependencies, commandId: string): void {
   database.update(commands).set({ isDismissed: true }).where(eq(commands.id, commandId)).run();

@@ -1,13 +1,13 @@
 import type { Database } from '@/lib/database/database';
 import type { Command, PanelEvent, Schedule } from '@/lib/database/schema';
 import type { ArmState } from '@/types/panel';
-import { and, eq, or } from 'drizzle-orm';
-import { schedules } from '@/lib/database/schema';
+import type { ScheduleTimes } from '@/types/setup';
 import { findNextScheduleBoundary } from '@/lib/protocol/schedule-boundary';
 import { findEvent } from '@/lib/services/event/event.service';
 import { getPanel } from '@/lib/services/panel/panel-query.service';
+import { listSchedulesWithDeleted } from '@/lib/services/setup/setup-query.service';
 import { OUTPUTS } from '@/types/panel';
-import { findOutstandingCommand } from './command-query.service';
+import { findOutstandingCommand, listCommands } from './command-query.service';
 
 const STALE_AFTER_MS = 12 * 60 * 60 * 1000;
 
@@ -26,15 +26,27 @@ export type ControlStatus = {
   otherCommands: Command[];
 };
 
-/** Includes a deleted or disabled schedule that the panel may still hold. */
-function listSchedulesThatMayRun(database: Database, panelId: string): Schedule[] {
-  const isActive = and(eq(schedules.enabled, true), eq(schedules.isDeleted, false));
-  return database.select().from(schedules).where(and(eq(schedules.panelId, panelId), or(isActive, eq(schedules.mayBeOnPanel, true)))).all();
+/** True if the panel has held nothing but the current values of `schedule` since `instant`. */
+function isSyncedSince(database: Database, schedule: Schedule, instant: number): boolean {
+  if (schedule.syncStatus !== 'confirmed') {
+    return !schedule.mayBeOnPanel;
+  }
+  return listCommands(database, schedule.syncAttempt?.commandIds ?? []).every(({ confirmedAt }) => confirmedAt !== null && confirmedAt <= instant);
+}
+
+/** The panel runs an edited, disabled or deleted schedule until it receives the change. */
+function listTimesThatMayHaveRun(database: Database, armEvidence: PanelEvent): ScheduleTimes[] {
+  return listSchedulesWithDeleted(database, armEvidence.panelId).flatMap((schedule) => {
+    if (!isSyncedSince(database, schedule, armEvidence.at)) {
+      return [schedule, ...schedule.previousTimes];
+    }
+    return schedule.enabled && !schedule.isDeleted ? [schedule] : [];
+  });
 }
 
 function findStaleReason(database: Database, armEvidence: PanelEvent): StaleReason | null {
   const now = Date.now();
-  const nextBoundary = findNextScheduleBoundary(listSchedulesThatMayRun(database, armEvidence.panelId), armEvidence.at);
+  const nextBoundary = findNextScheduleBoundary(listTimesThatMayHaveRun(database, armEvidence), armEvidence.at);
   if (nextBoundary && nextBoundary.at <= now) {
     return 'schedule';
   }

@@ -100,6 +100,15 @@ describe('correctEventTime', () => {
     expect(fixture.readPanel().armState).toBe('unknown');
   });
 
+  it('does not revive an older event after the clock is set back', async () => {
+    const { event } = await fixture.pasteText('System armed', START_TIME - 2 * HOUR_MS);
+    await fixture.pasteText('System disarmed');
+    shiftClock(-HOUR_MS);
+    correctEventTime(fixture.dependencies, { eventId: event.id, at: START_TIME - 3 * HOUR_MS });
+
+    expect(fixture.readPanel().armState).toBe('disarmed');
+  });
+
   it('applies an event that becomes the newest evidence', async () => {
     await fixture.pasteText('System armed', START_TIME - HOUR_MS);
     const { event } = await fixture.pasteText('System disarmed', START_TIME - 2 * HOUR_MS);

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { createId } from '@/lib/database/create-id';
 import { events } from '@/lib/database/schema';
 import { UserFacingError } from '@/lib/errors';
-import { applyCorrectedEventTime, applyEventToStates, clearStatesBackedBy } from './reported-state.service';
+import { applyCorrectedEventTime, applyNewEvent, clearStatesBackedBy } from './reported-state.service';
 import { refreshLastSeenAt } from './sensor-contact.service';
 
 export function findEvent(database: Database, eventId: string): PanelEvent | null {
@@ -21,7 +21,7 @@ export function assertTimeIsNotInFuture(at: number): void {
 /** Stores an event and updates the states that it reports. The caller owns the transaction. */
 export function recordEvent(database: Database, values: Omit<typeof events.$inferInsert, 'id'>): PanelEvent {
   const event = database.insert(events).values({ ...values, id: createId() }).returning().get();
-  applyEventToStates(database, event);
+  applyNewEvent(database, event);
   refreshLastSeenAt(database, event);
   return event;
 }

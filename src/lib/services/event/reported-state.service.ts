@@ -48,14 +48,12 @@ function getReportedValue(event: PanelEvent, field: StateField): StateValue {
   return field === 'armState' || field === 'doorState' ? event[field] : event.outputs[field] ?? null;
 }
 
-/** A state dated after now predates a clock change, so it outranks no event. */
 function isAtLeastAsNew(event: PanelEvent, state: ReportedState): boolean {
-  return state.at === null || event.at >= state.at || state.at > Date.now();
+  return state.at === null || event.at >= state.at;
 }
 
-/** Makes `event` the evidence for each state that it reports, unless that state has newer evidence. */
-export function applyEventToStates(database: Database, event: PanelEvent): void {
-  const olderStates = readStates(database, event).filter(state => isAtLeastAsNew(event, state));
+/** Makes `event` the evidence for each of `olderStates` that it reports. */
+function applyEvent(database: Database, event: PanelEvent, olderStates: ReportedState[]): void {
   const changesArmState = event.armState !== null
     && olderStates.some(state => state.field === 'armState' && state.value !== event.armState);
 
@@ -68,7 +66,12 @@ export function applyEventToStates(database: Database, event: PanelEvent): void 
   }
 }
 
-function listStatesBackedBy(database: Database, event: PanelEvent): ReportedState[] {
+/** Updates each state that has no newer evidence. A state dated after now predates a clock change, so it outranks no new event. */
+export function applyNewEvent(database: Database, event: PanelEvent): void {
+  applyEvent(database, event, readStates(database, event).filter(state => isAtLeastAsNew(event, state) || (state.at ?? 0) > Date.now()));
+}
+
+export function listStatesBackedBy(database: Database, event: PanelEvent): ReportedState[] {
   return readStates(database, event).filter(state => state.eventId === event.id);
 }
 
@@ -79,33 +82,38 @@ export function clearStatesBackedBy(database: Database, event: PanelEvent): void
   }
 }
 
-/** Restores from `previousStates` each state whose evidence is still `event`. */
-export function restoreStatesBackedBy(database: Database, event: PanelEvent, previousStates: ReportedState[]): void {
-  const fields = listStatesBackedBy(database, event).map(state => state.field);
-  for (const state of previousStates.filter(previousState => fields.includes(previousState.field))) {
-    const hasEvidence = state.eventId !== null && database.select().from(events).where(eq(events.id, state.eventId)).get();
-    writeState(database, hasEvidence ? state : { ...state, value: null, eventId: null });
-  }
-}
-
-/** Updates the states after the stored time of `event` has changed. A state with newer evidence becomes unknown. */
-export function applyCorrectedEventTime(database: Database, event: PanelEvent): void {
-  const { simChangedAt } = getPanel(database, event.panelId);
-  const predatesSimChange = simChangedAt !== null && event.at < simChangedAt;
-  const newerEvents = database.select().from(events).where(and(eq(events.panelId, event.panelId), gt(events.at, event.at))).all();
-
-  for (const state of listStatesBackedBy(database, event)) {
-    const hasNewerEvidence = newerEvents.some(newerEvent => affectsState(newerEvent, state.field, event.zoneCode));
-    writeState(database, predatesSimChange || hasNewerEvidence ? { ...state, value: null, eventId: null } : { ...state, at: event.at });
-  }
-  applyEventToStates(database, event);
-}
-
 function affectsState(event: PanelEvent, field: StateField, zoneCode: string | null): boolean {
   if (field === 'doorState' && event.zoneCode !== zoneCode) {
     return false;
   }
   return getReportedValue(event, field) !== null || (field === 'relay1' && event.armState !== null);
+}
+
+/** Dates `state` from `evidence`, or makes it unknown if that is not the newest report of it from the current SIM. */
+function writeStateIfNewest(database: Database, state: ReportedState, evidence: PanelEvent): void {
+  const { simChangedAt } = getPanel(database, evidence.panelId);
+  const newerEvents = database.select().from(events).where(and(eq(events.panelId, evidence.panelId), gt(events.at, evidence.at))).all();
+  const isOutdated = evidence.at < (simChangedAt ?? 0) || newerEvents.some(event => affectsState(event, state.field, evidence.zoneCode));
+  writeState(database, isOutdated ? { ...state, value: null, eventId: null } : { ...state, at: evidence.at });
+}
+
+/** Writes `previousStates` back, as far as their evidence still holds. */
+export function restoreStates(database: Database, previousStates: ReportedState[]): void {
+  for (const state of previousStates) {
+    const evidence = state.eventId === null ? undefined : database.select().from(events).where(eq(events.id, state.eventId)).get();
+    if (evidence) {
+      writeStateIfNewest(database, state, evidence);
+    }
+    else {
+      writeState(database, { ...state, value: null, eventId: null });
+    }
+  }
+}
+
+/** Updates the states after the stored time of `event` has changed. */
+export function applyCorrectedEventTime(database: Database, event: PanelEvent): void {
+  listStatesBackedBy(database, event).forEach(state => writeStateIfNewest(database, state, event));
+  applyEvent(database, event, readStates(database, event).filter(state => isAtLeastAsNew(event, state)));
 }
 
 /** Makes every state of `panelId` unknown as of now, because its SIM number has changed. */

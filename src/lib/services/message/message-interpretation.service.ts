@@ -1,8 +1,10 @@
 import type { Database } from '@/lib/database/database';
 import type { Command, Panel, PanelEvent, Zone } from '@/lib/database/schema';
-import type { MessageSource } from '@/types/event';
+import type { EventType, MessageSource } from '@/types/event';
 import type { ParsedMessage } from '@/types/message';
+import type { CommandProfile } from '@/types/profile';
 import { isInConfirmationWindow } from '@/lib/protocol/confirmation-window';
+import { MEANING_FIELDS } from '@/lib/protocol/parser/meanings';
 import { isSetupReply, parseMessage } from '@/lib/protocol/parser/parse-message';
 import { findAnsweredCommand, getExpectedArmState, resolveAmbiguities } from '@/lib/protocol/reply-matching';
 import { findNewestCommand, findOutstandingCommand } from '@/lib/services/command/command-query.service';
@@ -18,7 +20,9 @@ export type RedactedMessage = {
   source: MessageSource;
   at: number;
   /** The command that an earlier reading of this text settled. It stays a candidate after its window. */
-  reopenedCommand?: Command;
+  reopenedCommand?: Command | null;
+  /** True if a mask in the text may stand for any digits, because a password is missing. */
+  hasAmbiguousMask?: boolean;
 };
 
 export type Interpretation = {
@@ -28,10 +32,14 @@ export type Interpretation = {
   answeredCommand: Command | null;
 };
 
-const SENSOR_EVENT_TYPES = ['alarm', 'door', 'sensorLost', 'sensorLowBattery'];
+/** Without a zone, the text of such an event serves as its sensor name. */
+const SENSOR_ALERT_TYPES: EventType[] = ['alarm', 'door', 'sensorLost', 'sensorLowBattery'];
 
 /** Plain "armed" means home while the newest arm command asks for home and is recent or still unanswered. */
-function isHomeExpected(database: Database, panel: Panel, at: number): boolean {
+function isHomeExpected(database: Database, panel: Panel, { at, reopenedCommand }: RedactedMessage): boolean {
+  if (reopenedCommand?.target === 'arm') {
+    return getExpectedArmState(reopenedCommand) === 'home';
+  }
   const command = findNewestCommand(database, panel.id, 'arm');
   if (!command || at < command.createdAt || getExpectedArmState(command) !== 'home') {
     return false;
@@ -44,11 +52,16 @@ function listAnswerableCommands(database: Database, { panelId, at, reopenedComma
   return reopenedCommand ? [...openCommands, reopenedCommand] : openCommands;
 }
 
+/** "Code ••••" may have been "Code 3401" (armed) or "Code 1401" (disarmed), so no phrase gives an ambiguous text an arm state. */
+function omitArmPhrases(profile: CommandProfile): CommandProfile {
+  return { ...profile, taughtPhrases: profile.taughtPhrases.filter(({ meaning }) => !MEANING_FIELDS[meaning].armState) };
+}
+
 function findSensorName(message: ParsedMessage, zones: Zone[], text: string): string | null {
   if (message.zoneCode !== null) {
     return zones.find(zone => zone.code === message.zoneCode)?.name || null;
   }
-  return SENSOR_EVENT_TYPES.includes(message.type) ? text : null;
+  return SENSOR_ALERT_TYPES.includes(message.type) ? text : null;
 }
 
 function findCardLabel(database: Database, panelId: string, rfidSlot: number): string | null {
@@ -57,13 +70,14 @@ function findCardLabel(database: Database, panelId: string, rfidSlot: number): s
 
 /** Works out the event that a text would create and the command that it would answer. Writes nothing. */
 export function interpretMessage(database: Database, redactedMessage: RedactedMessage): Interpretation {
-  const { panelId, redactedText, source, at } = redactedMessage;
+  const { panelId, redactedText, source, at, hasAmbiguousMask } = redactedMessage;
   const panel = getPanel(database, panelId);
+  const profile = getProfile(database, panel.profileId);
   const zones = listZones(database, panelId);
   const openCommands = listAnswerableCommands(database, redactedMessage);
 
-  const parsedMessage = parseMessage(redactedText, { profile: getProfile(database, panel.profileId), panelName: panel.name, zones });
-  const message = resolveAmbiguities(parsedMessage, { isHomeExpected: isHomeExpected(database, panel, at), openCommands });
+  const parsedMessage = parseMessage(redactedText, { profile: hasAmbiguousMask ? omitArmPhrases(profile) : profile, panelName: panel.name, zones });
+  const message = resolveAmbiguities(parsedMessage, { isHomeExpected: isHomeExpected(database, panel, redactedMessage), openCommands });
   const answeredCommand = findAnsweredCommand(message, openCommands);
   const rfidSlot = isSetupReply(message) ? null : message.slot;
   const cardLabel = rfidSlot !== null && message.zoneCode === null ? findCardLabel(database, panelId, rfidSlot) : null;

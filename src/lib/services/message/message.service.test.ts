@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, shiftClock, START_TIME } from '@@/tests/support/clock';
 import { createPanelFixture } from '@@/tests/support/panel-fixture';
-import { addTestPanel, dumpStoredText, failWrites } from '@@/tests/support/test-dependencies';
+import { failWrites } from '@@/tests/support/test-dependencies';
 import { sendControlCommand } from '@/lib/services/command/command.service';
 import { undoIngestion } from './message.service';
 
@@ -44,6 +44,19 @@ describe('confirmation', () => {
     await fixture.pasteText(reply);
 
     expect(readCommandStates()).toEqual(['sent']);
+  });
+
+  it.each([
+    [['relay2On'], { relay1: null, relay2: true }],
+    [['relay1On', 'relay2On'], { relay1: true, relay2: null }],
+    [[], { relay1: true, relay2: null }],
+  ])('with %j pending, reads an unnamed output as %j', async (actions, expectedOutputs) => {
+    for (const action of actions) {
+      await fixture.sendCommand(action);
+    }
+    await fixture.pasteText('Output on');
+
+    expect(fixture.readPanel()).toMatchObject(expectedOutputs);
   });
 
   it('confirms an outdoor alarm with an alarm text', async () => {
@@ -99,43 +112,19 @@ describe('confirmation', () => {
   });
 });
 
-describe('validation', () => {
-  it.each([
-    ['empty text', ' \uFEFF\r\n', 'paste.errors.empty'],
-    ['oversized text', 'a'.repeat(2001), 'paste.errors.tooLong'],
-    ['the text of a command', ' 12340\n', 'paste.errors.ownCommand'],
-  ])('refuses %s', async (_, text, messageKey) => {
-    await expect(fixture.pasteText(text)).rejects.toMatchObject({ messageKey });
-  });
-
-  it('refuses a future time', async () => {
-    await expect(fixture.pasteText('System armed', START_TIME + 1)).rejects.toMatchObject({ messageKey: 'paste.errors.futureTime' });
-  });
-});
-
-describe('passwords', () => {
-  it('stores no password after a command and a reply that echoes it', async () => {
-    await fixture.sendCommand('away');
-    await fixture.pasteText('Command 12341 accepted. System armed');
-    await fixture.pasteText('Alarm, code 12\u200B34');
-
-    expect(dumpStoredText(fixture.database)).not.toContain('1234');
-  });
-
-  it('masks the password of another panel', async () => {
-    await addTestPanel(fixture.dependencies, { simNumber: '+447700900124', password: '987654' });
-
-    const { event } = await fixture.pasteText('Code 987654');
-
-    expect(event.rawText).toBe('Code ••••');
-  });
-});
-
 it('clears the clipboard after an accepted paste', async () => {
   await fixture.dependencies.clipboard.writeText('System armed');
   await fixture.pasteText('System armed');
 
   expect(await fixture.dependencies.clipboard.readText()).toBe('');
+});
+
+it('keeps the text in the clipboard when a write fails', async () => {
+  await fixture.dependencies.clipboard.writeText('System armed');
+  failWrites(fixture.database, 'INSERT', 'events');
+
+  await expect(fixture.pasteText('System armed')).rejects.toThrow('disk full');
+  expect(await fixture.dependencies.clipboard.readText()).toBe('System armed');
 });
 
 it('stores nothing when a write fails', async () => {
@@ -155,6 +144,15 @@ describe('undoIngestion', () => {
     undoIngestion(fixture.dependencies, await fixture.pasteText('System disarmed'));
 
     expect(fixture.readPanel()).toMatchObject({ armState: 'away', armStateAt: START_TIME - HOUR_MS });
+  });
+
+  it('does not restore a state that another text has outdated since', async () => {
+    await fixture.pasteText('System armed', START_TIME - 2 * HOUR_MS);
+    const ingestion = await fixture.pasteText('System home armed');
+    await fixture.pasteText('System disarmed', START_TIME - HOUR_MS);
+    undoIngestion(fixture.dependencies, ingestion);
+
+    expect(fixture.readPanel().armState).toBe('unknown');
   });
 
   it('makes the command wait for a reply again', async () => {

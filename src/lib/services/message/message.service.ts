@@ -4,13 +4,14 @@ import type { Database } from '@/lib/database/database';
 import type { Command, PanelEvent } from '@/lib/database/schema';
 import type { AppDependencies } from '@/lib/dependencies';
 import type { ReportedState } from '@/lib/services/event/reported-state.service';
+import type { Clipboard } from '@/types/capabilities';
 import { and, between, desc, eq } from 'drizzle-orm';
 import { events } from '@/lib/database/schema';
 import { UserFacingError } from '@/lib/errors';
 import { normalizeText } from '@/lib/protocol/text-normalization';
-import { expireCommands, settleCommand, transitionCommand } from '@/lib/services/command/command-state.service';
+import { expireCommands, reopenCommand, settleCommand } from '@/lib/services/command/command-state.service';
 import { recordEvent, removeEvent } from '@/lib/services/event/event.service';
-import { readStates, restoreStatesBackedBy } from '@/lib/services/event/reported-state.service';
+import { listStatesBackedBy, readStates, restoreStates } from '@/lib/services/event/reported-state.service';
 import { interpretMessage } from './message-interpretation.service';
 import { validateMessage } from './message-validation.service';
 
@@ -58,14 +59,24 @@ export function storeMessage(database: Database, message: RedactedMessage): Inge
   return { event, answeredCommand, previousStates };
 }
 
+/** Clears the clipboard, so that today's reply cannot confirm tomorrow's command. Restores `text` if `commit` fails. */
+async function commitPaste(clipboard: Clipboard, text: string, commit: () => Ingestion): Promise<Ingestion> {
+  await clipboard.writeText('');
+  try {
+    return commit();
+  }
+  catch (error) {
+    await clipboard.writeText(text);
+    throw error;
+  }
+}
+
 /** The one entry for a panel's text, whichever way it arrived. */
 export async function ingestMessage(dependencies: AppDependencies, input: IncomingMessage): Promise<Ingestion> {
+  const { database, clipboard } = dependencies;
   const message = await validateMessage(dependencies, input);
-  if (message.source === 'paste') {
-    // Otherwise today's reply could confirm tomorrow's command.
-    await dependencies.clipboard.writeText('');
-  }
-  return dependencies.database.transaction(transaction => storeMessage(transaction, message));
+  const commit = (): Ingestion => database.transaction(transaction => storeMessage(transaction, message));
+  return message.source === 'paste' ? commitPaste(clipboard, input.text, commit) : commit();
 }
 
 /** Ingests `input` only if it confirms a command. Returns null if the user needs to review the text. */
@@ -82,16 +93,11 @@ export async function ingestConfirmation(dependencies: AppDependencies, input: I
   }
 }
 
-/** Makes a settled command wait for a reply again, unless its window is over. The caller owns the transaction. */
-export function reopenCommand(database: Database, command: Command): void {
-  transitionCommand(database, command, { state: 'sent', failureReason: null, confirmedAt: null });
-  expireCommands(database);
-}
-
 export function undoIngestion({ database }: AppDependencies, { event, answeredCommand, previousStates }: Ingestion): void {
   database.transaction((transaction) => {
-    restoreStatesBackedBy(transaction, event, previousStates);
+    const changedFields = listStatesBackedBy(transaction, event).map(state => state.field);
     removeEvent(transaction, event);
+    restoreStates(transaction, previousStates.filter(state => changedFields.includes(state.field)));
     if (answeredCommand) {
       reopenCommand(transaction, answeredCommand);
     }

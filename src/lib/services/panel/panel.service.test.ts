@@ -81,6 +81,17 @@ describe('updatePanel', () => {
     expect(fixture.readStatuses()).toEqual([expectedStatus]);
   });
 
+  it.each([
+    ['Set OK', 'unknown'],
+    ['System armed', 'away'],
+  ])('after a profile change, the state that rests on "%s" is %s', async (text, expectedArmState) => {
+    await editPanel({ profileId: 'risco-lightsys' });
+    await fixture.pasteText(text);
+    await editPanel({ profileId: 'default' });
+
+    expect(fixture.readPanel().armState).toBe(expectedArmState);
+  });
+
   it('ignores the state in a text from before the SIM change', async () => {
     shiftClock(HOUR_MS);
     await editPanel({ simNumber: '+447700900999' });

@@ -11,6 +11,7 @@ import { editedPanelSchema, newPanelSchema } from '@/lib/schemas/panel';
 import { deleteSnapshotFiles } from '@/lib/services/camera/camera-snapshot.service';
 import { supersedeOpenCommands } from '@/lib/services/command/command-state.service';
 import { resetReportedState } from '@/lib/services/event/reported-state.service';
+import { recheckArmStateAfterProfileChange } from '@/lib/services/message/message-reinterpretation.service';
 import { getProfile } from '@/lib/services/profile/profile-query.service';
 import { authenticateIfAnyPanelIsControlOnly, authenticateIfAppLockOrControlOnly } from '@/lib/services/security/access.service';
 import { redactPasswordFromHistory } from '@/lib/services/security/password.service';
@@ -26,6 +27,17 @@ export function insertPanel(database: Database, values: Omit<typeof panels.$infe
   const zoneRows = ZONE_CODES.map(code => ({ id: createId(), panelId: panel.id, code, wired: WIRED_ZONE_CODES.includes(code) }));
   database.insert(zones).values(zoneRows).run();
   return panel;
+}
+
+/** Writes `changes` to `panel`. A new profile withdraws what rested on the previous one. The caller owns the transaction. */
+export function updatePanelRow(database: Database, panel: Panel, changes: Partial<Panel> & Pick<Panel, 'profileId'>): void {
+  const hasNewProfile = changes.profileId !== panel.profileId;
+  const isProfileNoticeDismissed = panel.isProfileNoticeDismissed && !hasNewProfile;
+  database.update(panels).set({ ...changes, isProfileNoticeDismissed }).where(eq(panels.id, panel.id)).run();
+  if (hasNewProfile) {
+    markRecordsUnsentAfterProfileChange(database, panel.id, getProfile(database, panel.profileId));
+    recheckArmStateAfterProfileChange(database, panel.id);
+  }
 }
 
 /** Two entries for one panel would each see only part of its texts, and so show an outdated state. */
@@ -71,9 +83,7 @@ export async function updatePanel(dependencies: AppDependencies, input: PanelInp
     if (password !== '') {
       redactPasswordFromHistory(transaction, password);
     }
-    const isProfileNoticeDismissed = panel.isProfileNoticeDismissed && details.profileId === panel.profileId;
-    transaction.update(panels).set({ ...details, isProfileNoticeDismissed }).where(eq(panels.id, panelId)).run();
-    markRecordsUnsentAfterProfileChange(transaction, panelId, getProfile(transaction, panel.profileId));
+    updatePanelRow(transaction, panel, details);
   }));
 }
 

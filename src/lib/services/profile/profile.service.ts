@@ -9,9 +9,11 @@ import { panels, profiles } from '@/lib/database/schema';
 import { UserFacingError } from '@/lib/errors';
 import { getProfileName } from '@/lib/i18n/describe-profile';
 import { isBuiltInProfile } from '@/lib/protocol/built-in-profiles';
+import { hasLiteralPassword } from '@/lib/protocol/redaction';
+import { COMMAND_ACTIONS } from '@/lib/protocol/template-validation';
 import { MAX_PROFILE_NAME_LENGTH, profileDetailsSchema } from '@/lib/schemas/profile';
 import { assertSetupIsAllowed, authenticateIfAppLockIsEnabled } from '@/lib/services/security/access.service';
-import { assertTemplatesHaveNoPassword, listPasswords } from '@/lib/services/security/password.service';
+import { listPasswords } from '@/lib/services/security/password.service';
 import { markRecordsUnsentAfterProfileChange } from '@/lib/services/setup/sync-state.service';
 import { getProfile, listPanelsUsingProfile, listProfiles } from './profile-query.service';
 
@@ -62,6 +64,14 @@ export function writeProfile(database: Database, { panelId, profileId }: Profile
   const copy = insertCopy(database, profile, changes);
   database.update(panels).set({ profileId: copy.id }).where(and(eq(panels.id, panelId), eq(panels.profileId, profileId))).run();
   return copy;
+}
+
+function assertTemplatesHaveNoPassword({ name, templates }: ProfileDetails, passwords: (string | null)[]): void {
+  const action = COMMAND_ACTIONS.find(candidate => hasLiteralPassword(templates[candidate], passwords));
+  if (action) {
+    const messageValues = { name, action: t(`commands.actions.${action}`) };
+    throw new UserFacingError('profiles.errors.profileHasPassword', `Template for action ${action} contains a password`, messageValues);
+  }
 }
 
 export async function saveProfile(dependencies: AppDependencies, input: ProfileRequest & ProfileDetails): Promise<CommandProfile> {

@@ -39,6 +39,14 @@ describe('the phrase', () => {
     expect(readPhrases()).toMatchObject([{ text: 'Nuovo codice ••••' }]);
   });
 
+  it('gives no arm state to other digits while a password is missing', async () => {
+    fixture.dependencies.secretStore.secrets.clear();
+    await teachText('Code 3401', 'away');
+    const { event } = await fixture.pasteText('Code 1401');
+
+    expect(event.armState).toBeNull();
+  });
+
   it('replaces an earlier meaning of the same text', async () => {
     await teachText('Inserito', 'away');
     await teachText('INSERITO', 'home');
@@ -107,6 +115,16 @@ describe('the event', () => {
     await teachEvent(ingestion, meaning);
 
     expect(fixture.readCommands()).toMatchObject([{ state }]);
+  });
+
+  it('stays home when it confirmed Home Arm and a newer command is pending', async () => {
+    await fixture.sendCommand('home');
+    const ingestion = await fixture.pasteText('Armed');
+    shiftClock(MINUTE_MS);
+    await fixture.sendCommand('disarm');
+    await teachEvent(ingestion, 'armed');
+
+    expect(fixture.readPanel().armState).toBe('home');
   });
 
   it('is unchanged when a write fails', async () => {

@@ -1,15 +1,10 @@
 import type { Database } from '@/lib/database/database';
 import type { AppDependencies } from '@/lib/dependencies';
-import type { CommandProfile, TaughtPhrase } from '@/types/profile';
 import { eq, sql } from 'drizzle-orm';
-import { t } from 'i18next';
 import { events, profiles } from '@/lib/database/schema';
-import { MissingPasswordError, UserFacingError } from '@/lib/errors';
-import { redactLinkTokens } from '@/lib/protocol/alert-link';
-import { hasLiteralPassword, PASSWORD_MASK, redactPasswords } from '@/lib/protocol/redaction';
+import { MissingPasswordError } from '@/lib/errors';
+import { PASSWORD_MASK, redactPasswords } from '@/lib/protocol/redaction';
 import { usesPlaceholder } from '@/lib/protocol/template';
-import { COMMAND_ACTIONS } from '@/lib/protocol/template-validation';
-import { cleanText } from '@/lib/protocol/text-normalization';
 import { passwordSchema } from '@/lib/schemas/panel';
 import { listPanels } from '@/lib/services/panel/panel-query.service';
 import { commitWithSecrets, getPanelPasswordKey } from './secret.service';
@@ -31,23 +26,6 @@ export function listPasswords({ database, secretStore }: AppDependencies): Promi
   return Promise.all(listPanels(database).map(panel => secretStore.getSecret(getPanelPasswordKey(panel.id))));
 }
 
-/** Cleans `text` and masks every alert link token and panel password in it. */
-export async function redactText(dependencies: AppDependencies, text: string): Promise<string> {
-  return redactPasswords(redactLinkTokens(cleanText(text)), await listPasswords(dependencies));
-}
-
-function redactPhrases(phrases: TaughtPhrase[], passwords: (string | null)[]): TaughtPhrase[] {
-  return phrases.map(phrase => ({ ...phrase, text: redactPasswords(phrase.text, passwords) }));
-}
-
-export function assertTemplatesHaveNoPassword({ name, templates }: Pick<CommandProfile, 'name' | 'templates'>, passwords: (string | null)[]): void {
-  const action = COMMAND_ACTIONS.find(candidate => hasLiteralPassword(templates[candidate], passwords));
-  if (action) {
-    const messageValues = { name, action: t(`commands.actions.${action}`) };
-    throw new UserFacingError('profiles.errors.profileHasPassword', `Template for action ${action} contains a password`, messageValues);
-  }
-}
-
 /** A panel may have reported `password` before the app knew it, as in "New password 5678". The caller owns the transaction. */
 export function redactPasswordFromHistory(database: Database, password: string): void {
   database
@@ -59,7 +37,8 @@ export function redactPasswordFromHistory(database: Database, password: string):
     .where(sql`instr(${events.rawText}, ${password}) > 0`)
     .run();
   for (const profile of database.select().from(profiles).where(sql`instr(${profiles.taughtPhrases}, ${password}) > 0`).all()) {
-    database.update(profiles).set({ taughtPhrases: redactPhrases(profile.taughtPhrases, [password]) }).where(eq(profiles.id, profile.id)).run();
+    const taughtPhrases = profile.taughtPhrases.map(phrase => ({ ...phrase, text: redactPasswords(phrase.text, [password]) }));
+    database.update(profiles).set({ taughtPhrases }).where(eq(profiles.id, profile.id)).run();
   }
 }
 

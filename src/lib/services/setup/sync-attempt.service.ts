@@ -5,11 +5,10 @@ import type { SetupRecord } from '@/lib/protocol/setup-record';
 import type { SyncState } from '@/lib/protocol/sync-attempt';
 import type { ParsedMessage } from '@/types/message';
 import type { SyncAttempt } from '@/types/setup';
-import { inArray } from 'drizzle-orm';
-import { commands } from '@/lib/database/schema';
 import { canReferToSetupCommand, getCitedSubject } from '@/lib/protocol/reply-matching';
 import { getRecordSubject, isInactiveSlot, isSlotRecord } from '@/lib/protocol/setup-record';
 import { deriveSyncState } from '@/lib/protocol/sync-attempt';
+import { listCommands } from '@/lib/services/command/command-query.service';
 import { SETUP_ACTIONS } from '@/types/command';
 import { listSetupRecords } from './setup-query.service';
 import { updateSyncState } from './sync-state.service';
@@ -20,10 +19,6 @@ type AttemptedRecord = SetupRecord & { syncAttempt: SyncAttempt };
 
 function listAttemptedRecords(database: Database, panelId: string): AttemptedRecord[] {
   return listSetupRecords(database, panelId, SETUP_ACTIONS).filter((record): record is AttemptedRecord => record.syncAttempt !== null);
-}
-
-function listCommands(database: Database, commandIds: string[]): Command[] {
-  return database.select().from(commands).where(inArray(commands.id, [...new Set(commandIds)])).all();
 }
 
 function listCommandIds({ syncAttempt }: AttemptedRecord): string[] {

@@ -1,4 +1,5 @@
 import type { Database } from '@/lib/database/database';
+import type { Schedule } from '@/lib/database/schema';
 import type { SetupRecord } from '@/lib/protocol/setup-record';
 import type { SyncState } from '@/lib/protocol/sync-attempt';
 import type { CommandProfile } from '@/types/profile';
@@ -44,6 +45,14 @@ export function markRecordsUnsentAfterProfileChange(database: Database, panelId:
   }
 }
 
+/** Records the times that the panel may still run after an edit of `previousSchedule`. */
+function storePreviousTimes(database: Database, previousSchedule: Schedule): void {
+  const { id, days, armTime, disarmTime, mode, syncStatus, mayBeOnPanel } = previousSchedule;
+  const olderTimes = syncStatus === 'confirmed' ? [] : previousSchedule.previousTimes;
+  const previousTimes = mayBeOnPanel ? [...olderTimes, { days, armTime, disarmTime, mode }] : [];
+  database.update(schedules).set({ previousTimes }).where(eq(schedules.id, id)).run();
+}
+
 /** Runs `writeRecords`, then marks as unsent each record whose command it changed. The caller owns the transaction. */
 export function trackSetupChanges<T>(database: Database, panelId: string, writeRecords: () => T): T {
   const profile = getProfile(database, getPanel(database, panelId).profileId);
@@ -54,6 +63,9 @@ export function trackSetupChanges<T>(database: Database, panelId: string, writeR
     const previousRecord = previousRecords.get(record.id);
     if (previousRecord && hasChangedForPanel(previousRecord, record, profile)) {
       updateSyncState(database, record, UNSENT_STATE);
+      if (previousRecord.action === 'schedSet') {
+        storePreviousTimes(database, previousRecord);
+      }
     }
   }
   return result;
