@@ -2,6 +2,8 @@
 @import 'uniwind';
 
 @theme {
+  /* `xs:` applies on every phone but the narrowest. */
+  --breakpoint-xs: 360px;
   /* Each weight of Inter is its own font family. */
   --font-weight-*: initial;
   --font-regular: 'Inter_400Regular';

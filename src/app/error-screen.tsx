@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/layout/screen';
+import { ScrollScreen } from '@/components/layout/screen';
 import { Button, EmptyState } from '@/components/ui';
 
 type ErrorScreenProps = {
@@ -15,7 +15,7 @@ export function ErrorScreen({ cause, onRetry }: ErrorScreenProps): ReactNode {
   useEffect(() => hideSplashScreen(), []);
 
   return (
-    <Screen>
+    <ScrollScreen>
       <EmptyState
         icon="alert-circle-outline"
         tone="danger"
@@ -24,6 +24,6 @@ export function ErrorScreen({ cause, onRetry }: ErrorScreenProps): ReactNode {
       >
         <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
-    </Screen>
+    </ScrollScreen>
   );
 }

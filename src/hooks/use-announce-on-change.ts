@@ -1,15 +1,14 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { runWhenUnlocked } from '@/stores/app-lock-store';
+import { announceMessage } from '@/components/ui';
 
-/** Has a screen reader announce `message` each time that it changes. */
-export function useAnnounceOnChange(message: string): void {
+/** Has a screen reader announce `message` each time that it changes, unless it changes to null. */
+export function useAnnounceOnChange(message: string | null): void {
   const previousMessageRef = useRef(message);
 
   useEffect(() => {
-    if (message !== previousMessageRef.current) {
-      previousMessageRef.current = message;
-      runWhenUnlocked(() => AccessibilityInfo.announceForAccessibility(message));
+    if (message !== null && message !== previousMessageRef.current) {
+      announceMessage(message);
     }
+    previousMessageRef.current = message;
   }, [message]);
 }

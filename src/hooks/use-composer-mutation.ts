@@ -19,7 +19,7 @@ export function useComposerMutation<Input>(compose: ServiceFunction<Input, void>
       if (!(error instanceof MissingPasswordError)) {
         throw error;
       }
-      if (!await requestPassword(error.panelId)) {
+      if (!await requestPassword({ panelId: error.panelId })) {
         throw new CancellationError(`Password sheet for panelId ${error.panelId} was closed`);
       }
       await compose(dependencies, input);

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { create } from 'zustand';
+import { createRequestStore } from './create-request-store';
 
 type Confirmation = {
   title: string;
@@ -9,23 +9,7 @@ type Confirmation = {
   isDestructive?: boolean;
 };
 
-type ConfirmationState = {
-  request: Confirmation & { answer: (isConfirmed: boolean) => void } | null;
-};
-
-export const useConfirmationStore = create<ConfirmationState>(() => ({ request: null }));
-
-/** Opens the confirmation sheet and resolves to the user's answer. */
-export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-  useConfirmationStore.getState().request?.answer(false);
-  return new Promise((resolve) => {
-    function answer(isConfirmed: boolean): void {
-      useConfirmationStore.setState({ request: null });
-      resolve(isConfirmed);
-    }
-    useConfirmationStore.setState({ request: { ...confirmation, answer } });
-  });
-}
+export const { useRequest: useConfirmationRequest, openRequest: requestConfirmation } = createRequestStore<Confirmation>();
 
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({

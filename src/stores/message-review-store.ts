@@ -28,15 +28,20 @@ type MessageReviewState = {
 export const useMessageReviewStore = create<MessageReviewState>(() => ({ queue: [], edits: {} }));
 
 export function enqueueMessageReview(message: Omit<MessageReview, 'id'>): void {
+  const { queue } = useMessageReviewStore.getState();
+  // The sheet covers every paste button, so a second pasted text can only come from a double tap.
+  if (message.source === 'paste' && queue.some(({ source }) => source === 'paste')) {
+    return;
+  }
   const review = { ...message, id: createId(), text: message.text.slice(0, MAX_REVIEW_TEXT_LENGTH) };
-  useMessageReviewStore.setState(({ queue }) => ({ queue: [...queue, review] }));
+  useMessageReviewStore.setState({ queue: [...queue, review] });
 }
 
 export function editMessageReview(changes: MessageEdits): void {
   useMessageReviewStore.setState(({ queue, edits }) => ({ edits: queue.length > 0 ? { ...edits, ...changes } : {} }));
 }
 
-/** Ignores a `reviewId` that is already closed, as after a second tap during the sheet's exit animation. */
+/** Ignores a `reviewId` that is already closed, as when the user closes the sheet while its text is being added. */
 export function closeMessageReview(reviewId: string): void {
   useMessageReviewStore.setState(state => state.queue[0]?.id === reviewId ? { queue: state.queue.slice(1), edits: {} } : state);
 }

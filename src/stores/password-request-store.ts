@@ -1,20 +1,4 @@
-import { create } from 'zustand';
+import { createRequestStore } from './create-request-store';
 
-export type PasswordRequest = {
-  panelId: string;
-  answer: (isSaved: boolean) => void;
-};
-
-export const usePasswordRequestStore = create<{ request: PasswordRequest | null }>(() => ({ request: null }));
-
-/** Opens the password sheet and resolves to whether the user saved a password for `panelId`. */
-export function requestPassword(panelId: string): Promise<boolean> {
-  usePasswordRequestStore.getState().request?.answer(false);
-  return new Promise((resolve) => {
-    function answer(isSaved: boolean): void {
-      usePasswordRequestStore.setState({ request: null });
-      resolve(isSaved);
-    }
-    usePasswordRequestStore.setState({ request: { panelId, answer } });
-  });
-}
+/** `requestPassword` resolves to whether the user saved a password for `panelId`. */
+export const { useRequest: usePasswordRequest, openRequest: requestPassword } = createRequestStore<{ panelId: string }>();

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { eq } from 'drizzle-orm';
 import { cameras, zones } from '@/lib/database/schema';
 import { saveEmergencyDetails } from '@/lib/services/panel/alarm.service';
-import { fillField, flushUpdates, launchApp, pasteAlert, pressButton, pressElement } from '../support/app-driver';
-import { DAY_MS, START_TIME } from '../support/clock';
+import { advanceTime, fillField, flushUpdates, launchApp, pasteAlert, pressButton, pressElement } from '../support/app-driver';
+import { DAY_MS, MINUTE_MS, START_TIME } from '../support/clock';
 import { createPanelFixture } from '../support/panel-fixture';
 import { addTestPanel } from '../support/test-dependencies';
 
@@ -61,6 +61,16 @@ describe('buttons', () => {
     await pressButton('Disarm');
 
     expect(fixture.dependencies.smsComposer.messages).toEqual([{ to: '+447700900123', text: '12340' }]);
+  });
+
+  it('offers Paste reply for a query that follows an unconfirmed Disarm', async () => {
+    await fixture.sendCommand('disarm');
+    await openAlarmResponse();
+    await advanceTime(10 * MINUTE_MS);
+    await pressButton('Query Status');
+    await pressButton('Sent');
+
+    expect(screen.getByRole('button', { name: 'Paste reply' })).toBeOnTheScreen();
   });
 
   it('opens the only camera directly', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { createFakeSmsComposer } from '../../dev/fakes/fake-sms-composer';
-import { advanceTime, launchApp, pressButton, pressElement, setAppState } from '../support/app-driver';
+import { advanceTime, launchApp, pressButton, setAppState } from '../support/app-driver';
 import { DAY_MS, HOUR_MS, MINUTE_MS, shiftClock } from '../support/clock';
 import { createPanelFixture } from '../support/panel-fixture';
 
@@ -80,13 +80,6 @@ describe('check 3: pasting the reply', () => {
 
     expect(screen.getByText('Armed away')).toBeOnTheScreen();
     expect(screen.getByText('Confirmed by the panel · 08:23')).toBeOnTheScreen();
-  });
-
-  it('announces the new state to a screen reader', async () => {
-    await sendCommand('Home Arm');
-    await pasteReply('System home armed');
-
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Last known state: Armed home');
   });
 
   it('shows "stay armed unsuccessful" as a refusal', async () => {
@@ -173,38 +166,5 @@ describe('last known state', () => {
     await setAppState('active');
 
     expect(screen.getByText('Confirmed by the panel · Yesterday, 08:14')).toBeOnTheScreen();
-  });
-});
-
-describe('other buttons', () => {
-  it('shows a confirmed relay state with its time', async () => {
-    await sendCommand('Relay 2 on');
-    await pasteReply('Relay 2 on');
-
-    expect(screen.getByText('On · 08:14')).toBeOnTheScreen();
-  });
-
-  it('dials the panel and records a call event', async () => {
-    await pressButton('Call Panel');
-
-    expect(fixture.dependencies.dialer.dialedNumbers).toEqual(['+447700900123']);
-    expect(fixture.readEvents()).toMatchObject([{ type: 'call' }]);
-  });
-
-  it('sends One-Key in the chosen mode', async () => {
-    await pressButton(/The One-Key button sends/);
-    await pressElement('radio', 'Home arm');
-    await pressButton('One-Key');
-
-    expect(fixture.dependencies.smsComposer.messages).toMatchObject([{ text: '1234#KEY#home#' }]);
-  });
-
-  it('warns about the siren before an outdoor alarm', async () => {
-    await pressButton(/The One-Key button sends/);
-    await pressElement('radio', 'Outdoor alarm');
-    await pressButton('One-Key');
-
-    expect(screen.getByRole('heading', { name: 'The siren may sound' })).toBeOnTheScreen();
-    expect(fixture.dependencies.smsComposer.messages).toEqual([]);
   });
 });

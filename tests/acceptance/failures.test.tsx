@@ -32,7 +32,7 @@ async function fillNewPanel() {
   await fillField('Panel password', '5678');
 }
 
-async function confirmDeletion() {
+async function openDeletionSheet() {
   await openControl();
   await pressButton(/switch panel/);
   await pressButton('Edit Panel');
@@ -59,7 +59,7 @@ async function openFault() {
 describe.each([
   { buttonName: 'Save panel', cause: 'secure storage rejects', openScreen: fillNewPanel, injectFailure: rejectAdapter('secretStore', 'setSecret') },
   { buttonName: 'Save panel', cause: 'the last write fails', openScreen: fillNewPanel, injectFailure: failTable('UPDATE', 'preferences') },
-  { buttonName: 'Delete', cause: 'secure storage rejects', openScreen: confirmDeletion, injectFailure: rejectAdapter('secretStore', 'deleteSecret') },
+  { buttonName: 'Delete', retryButtonName: 'Delete panel', cause: 'secure storage rejects', openScreen: openDeletionSheet, injectFailure: rejectAdapter('secretStore', 'deleteSecret') },
   { buttonName: 'Away Arm', cause: 'secure storage rejects', openScreen: openControl, injectFailure: rejectAdapter('secretStore', 'getSecret') },
   { buttonName: 'Away Arm', cause: 'the draft cannot be written', openScreen: openControl, injectFailure: failTable('INSERT', 'commands') },
   { buttonName: 'Sent', cause: 'the command cannot be written', openScreen: openSentQuestion, injectFailure: failTable('UPDATE', 'commands') },
@@ -67,7 +67,7 @@ describe.each([
   { buttonName: 'Paste reply', cause: 'the clipboard cannot be cleared', openScreen: copyReply, injectFailure: rejectAdapter('clipboard', 'writeText') },
   { buttonName: 'Paste reply', cause: 'the last write fails', openScreen: copyReply, injectFailure: failTable('UPDATE', 'commands') },
   { buttonName: 'Mark as fixed', cause: 'the event cannot be written', openScreen: openFault, injectFailure: failTable('INSERT', 'events') },
-])('$buttonName when $cause', ({ buttonName, openScreen, injectFailure }) => {
+])('$buttonName when $cause', ({ buttonName, retryButtonName = buttonName, openScreen, injectFailure }) => {
   let initialData;
 
   function readStoredData() {
@@ -86,7 +86,7 @@ describe.each([
   });
 
   it('leaves the button enabled', () => {
-    expect(screen.getByRole('button', { name: buttonName === 'Delete' ? 'Delete panel' : buttonName })).toBeEnabled();
+    expect(screen.getByRole('button', { name: retryButtonName })).toBeEnabled();
   });
 
   it('saves nothing', () => {

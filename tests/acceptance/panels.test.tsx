@@ -11,6 +11,11 @@ async function fillPanelForm({ name = 'Lake house', simNumber = '+447700900123',
   await fillField('Panel password', password);
 }
 
+async function openAddPanel() {
+  await pressButton(/switch panel/);
+  await pressButton('Add Panel');
+}
+
 async function openEditPanel() {
   await pressButton(/switch panel/);
   await pressButton('Edit Panel');
@@ -50,22 +55,11 @@ describe('panel form', () => {
     const { dependencies } = await createPanelFixture();
     await launchApp(dependencies);
 
-    await pressButton(/switch panel/);
-    await pressButton('Add Panel');
+    await openAddPanel();
     await fillPanelForm({ name: 'Workshop', simNumber: '+447700900456' });
     await pressButton('Save panel');
 
     expect(screen.getByRole('button', { name: 'Workshop, switch panel' })).toBeOnTheScreen();
-  });
-
-  it('names the broken rule and keeps the typed text', async () => {
-    await launchApp(await createTestDependencies());
-
-    await fillPanelForm({ simNumber: '07700 900123' });
-    await pressButton('Save panel');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Start with \+ and the country code/);
-    expect(screen.getByLabelText('Panel SIM number')).toHaveDisplayValue('07700 900123');
   });
 
   it('renames a panel without asking for its password', async () => {
@@ -89,6 +83,33 @@ describe('panel form', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Panel name')).toHaveDisplayValue('Boat house');
+  });
+});
+
+describe.each([
+  ['has no country code', '07700 900456', /^Start with \+ and the country code/],
+  ['belongs to another panel', '0044 7700 900123', 'Lake house already has this SIM number.'],
+])('a SIM number that %s', (_, simNumber, expectedError) => {
+  beforeEach(async () => {
+    await launchApp((await createPanelFixture()).dependencies);
+    await openAddPanel();
+    await fillPanelForm({ name: 'Workshop', simNumber });
+    await pressButton('Save panel');
+  });
+
+  it('gets an error at the field', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+  });
+
+  it('stays in the field', () => {
+    expect(screen.getByLabelText('Panel SIM number')).toHaveDisplayValue(simNumber);
+  });
+
+  it('can be corrected', async () => {
+    await fillField('Panel SIM number', '+447700900456');
+    await pressButton('Save panel');
+
+    expect(screen.getByRole('button', { name: 'Workshop, switch panel' })).toBeOnTheScreen();
   });
 });
 

@@ -46,7 +46,7 @@ function UnconfirmedBanner({ command, title }: BannerProps): ReactNode {
       title={title}
       subtitle={t('commands.sentAt', { time: formatInstant(command.sentAt ?? command.createdAt) })}
       // An unconfirmed arm command stays until the panel reports its state.
-      trailing={command.target !== 'arm' && <IconButton icon="close" label={t('commands.dismiss')} onPress={() => dismiss(command.id)} />}
+      trailing={command.target !== 'arm' && <IconButton icon="close" label={t('common.dismissNotice')} onPress={() => dismiss(command.id)} />}
     >
       <Text variant="caption" color="muted">{t(isRejected ? 'commands.rejectionCauses' : 'commands.unconfirmedCauses')}</Text>
       <View className="flex-row gap-2">
@@ -71,7 +71,7 @@ export function CommandBanner({ command }: { command: Command }): ReactNode {
   const { t } = useTranslation();
   const failureKey = command.failureReason === 'rejected' ? 'commands.rejected' : 'commands.unconfirmed';
   const title = t(command.state === 'failed' ? failureKey : 'commands.sent', { action: t(`commands.actions.${command.action}`) });
-  useAnnounceOnChange(title);
+  useAnnounceOnChange(command.state === 'draft' ? null : title);
 
   if (command.state === 'draft') {
     return null;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '@/components/ui';
-import { useConfirmationStore } from '@/stores/confirmation-store';
+import { useConfirmationRequest } from '@/stores/confirmation-store';
 
 /** Answers `requestConfirmation`. */
 export function ConfirmationSheet(): ReactNode {
   const { t } = useTranslation();
-  const request = useConfirmationStore(state => state.request);
+  const request = useConfirmationRequest();
 
   return request && (
     <Sheet key={request.title} title={request.title} description={request.description} onClose={() => request.answer(false)}>

@@ -34,7 +34,7 @@ export function DateTimeField({ parts, value, hint, error, onChange }: DateTimeF
     <View className="gap-1.5">
       <View className="flex-row gap-3">
         {parts.map(({ mode, label, valueText }) => (
-          <View key={mode} className="flex-1">
+          <View key={mode} className="shrink grow">
             <FieldButton
               label={label}
               valueText={valueText ?? (mode === 'date' ? formatDay(value) : formatTime(value))}

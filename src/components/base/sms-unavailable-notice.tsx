@@ -8,11 +8,8 @@ export function SmsUnavailableNotice(): ReactNode {
   const { canSendSms, retry } = useSmsAvailability();
 
   return !canSendSms && (
-    <NoticeCard
-      icon="message-off-outline"
-      tone="danger"
-      title={t('commands.smsUnavailable')}
-      trailing={<Button variant="secondary" size="compact" label={t('common.retry')} onPress={retry} />}
-    />
+    <NoticeCard icon="message-off-outline" tone="danger" title={t('commands.smsUnavailable')}>
+      <Button variant="secondary" size="compact" label={t('common.retry')} onPress={retry} />
+    </NoticeCard>
   );
 }

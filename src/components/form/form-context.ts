@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 export const { fieldContext, formContext, useFieldContext, useFormContext } = createFormHookContexts();
 
-/** Returns the translation of the current field's first schema error. */
+/** A zod issue, or the result of a field's own validator. */
+export type FieldIssue = {
+  message: TranslationKey;
+  messageValues?: Record<string, string>;
+};
+
+/** Returns the translation of the current field's first error. */
 export function useFieldError(): string | undefined {
   const { t } = useTranslation();
-  const issues: { message: TranslationKey }[] = useFieldContext().state.meta.errors;
-  return issues[0] && t(issues[0].message);
+  const issues: FieldIssue[] = useFieldContext().state.meta.errors;
+  return issues[0] && t(issues[0].message, { replace: issues[0].messageValues });
 }

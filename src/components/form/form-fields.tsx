@@ -31,7 +31,7 @@ export function FormChipField<T>({ label, hint, options }: FormChipFieldProps<T>
 
   return (
     <Section title={label}>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1 xs:gap-2">
         {options.map(({ title, value }) => (
           <Chip key={title} role="radio" label={title} isSelected={value === field.state.value} onPress={() => field.handleChange(() => value)} />
         ))}

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 
+/** A longer title, which is a panel's name, gets smaller type. */
+const MAX_DISPLAY_TITLE_LENGTH = 20;
+
 type TabHeaderProps = {
   title: string;
   subtitle: string;
@@ -12,7 +15,8 @@ type TabHeaderProps = {
 };
 
 export function TabHeader({ title, subtitle, titleAction, children }: TabHeaderProps): ReactNode {
-  const heading = <Text role="heading" variant="display" numberOfLines={1} className="shrink">{title}</Text>;
+  const variant = title.length > MAX_DISPLAY_TITLE_LENGTH ? 'heading' : 'display';
+  const heading = <Text role="heading" variant={variant} numberOfLines={2} className="shrink">{title}</Text>;
 
   return (
     <View className="flex-row items-center gap-2 px-4 py-3">

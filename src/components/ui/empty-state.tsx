@@ -16,7 +16,7 @@ type EmptyStateProps = {
 
 export function EmptyState({ icon, tone = 'accent', title, description, children }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-12">
+    <View className="grow items-center justify-center gap-2 px-6 py-6">
       <IconTile icon={icon} tone={tone} size="large" />
       <Text role="heading" variant="title" className="mt-3 text-center">{title}</Text>
       <Text color="muted" className="text-center">{description}</Text>

@@ -14,7 +14,7 @@ export function FieldMessage({ hint, error }: FieldMessageProps): ReactNode {
     return (
       <View className="flex-row gap-1.5 px-1">
         <Icon name="alert-circle" size={16} color="danger" />
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" className="flex-1">{error}</Text>
+        <Text role="alert" accessibilityLiveRegion="polite" variant="caption" color="danger" className="flex-1">{error}</Text>
       </View>
     );
   }

@@ -1,3 +1,4 @@
+export * from './announce-message';
 export * from './badge';
 export * from './button';
 export * from './card';

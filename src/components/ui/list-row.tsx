@@ -12,17 +12,20 @@ export type RowContentProps = {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Shown below the subtitle, for a row whose title needs the full width. */
+  badge?: ReactNode;
   trailing?: ReactNode;
 };
 
 /** An icon tile, a title with its subtitle, and a trailing element. */
-export function RowContent({ title, subtitle, icon, tone, trailing }: RowContentProps): ReactNode {
+export function RowContent({ title, subtitle, icon, tone, badge, trailing }: RowContentProps): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
         {subtitle !== undefined && <Text variant="caption" color="muted">{subtitle}</Text>}
+        {Boolean(badge) && <View className="mt-1 items-start">{badge}</View>}
       </View>
       {trailing}
     </View>

@@ -1,13 +1,13 @@
-import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announceMessage } from './announce-message';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { useThemeColor } from './theme';
 
 type SheetProps = {
   title: string;
@@ -18,6 +18,22 @@ type SheetProps = {
   /** While true, a swipe or a tap on the backdrop does not close the sheet. */
   hasUnsavedInput?: boolean;
 };
+
+const styles = StyleSheet.create({ container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' } });
+
+/** `aria-modal` hides the siblings of its view from VoiceOver, so it belongs on the outermost one. */
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  return <View aria-modal collapsable={false} style={styles.container}>{children}</View>;
+}
+
+// The library's background and handle are focusable, and their labels are not translated.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View className="pointer-events-none rounded-t-[28px] border border-b-0 border-divider bg-sheet" style={style} />;
+}
+
+function Handle(): ReactNode {
+  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-outline" />;
+}
 
 function ClosingBackdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
@@ -31,29 +47,37 @@ function StaticBackdrop(props: BottomSheetBackdropProps): ReactNode {
 export function Sheet({ title, description, children, onClose, hasUnsavedInput = false }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const backgroundColor = useThemeColor('sheet');
-  const handleColor = useThemeColor('outline');
   const modalRef = useRef<BottomSheetModal>(null);
-  const onCloseRef = useRef(onClose);
+  // The library keeps the content for its exit animation. By then, a second tap and `onDismiss` must have no effect.
+  const isMountedRef = useRef(false);
   const closesByGesture = onClose !== undefined && !hasUnsavedInput;
 
-  // The library reports a dismissal after the exit animation of an unmounted sheet too. Ignore that one.
-  useEffect(() => {
-    onCloseRef.current = onClose;
-    return () => {
-      onCloseRef.current = undefined;
-    };
-  }, [onClose]);
+  function closeSheet(): void {
+    if (isMountedRef.current) {
+      onClose?.();
+    }
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    closeSheet();
+    return true;
+  });
 
   useEffect(() => {
+    const modal = modalRef.current;
+    isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onCloseRef.current?.();
-      return true;
-    });
-    return () => subscription.remove();
+    modal?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => {
+      isMountedRef.current = false;
+      subscription.remove();
+      // Without `dismiss`, the library keeps a sheet that unmounts before it starts to open or while the keyboard hides.
+      modal?.dismiss();
+    };
   }, []);
+
+  useEffect(() => announceMessage(title), [title]);
 
   return (
     <BottomSheetModal
@@ -63,16 +87,22 @@ export function Sheet({ title, description, children, onClose, hasUnsavedInput =
       topInset={insets.top + 12}
       keyboardBlurBehavior="restore"
       enablePanDownToClose={closesByGesture}
+      containerComponent={ModalContainer}
       backdropComponent={closesByGesture ? ClosingBackdrop : StaticBackdrop}
-      backgroundStyle={{ backgroundColor, borderTopLeftRadius: 28, borderTopRightRadius: 28 }}
-      handleIndicatorStyle={{ backgroundColor: handleColor, width: 40 }}
-      onDismiss={() => onCloseRef.current?.()}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={closeSheet}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View aria-modal className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 20 }}>
+        <View
+          className="w-full max-w-2xl gap-3 self-center px-4"
+          style={{ paddingBottom: insets.bottom + 20 }}
+          onStartShouldSetResponderCapture={() => !isMountedRef.current}
+          onAccessibilityEscape={closeSheet}
+        >
           <View className="min-h-11 flex-row items-center gap-3 pl-1">
             <Text role="heading" variant="title" className="flex-1">{title}</Text>
-            {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+            {onClose && <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />}
           </View>
           {description !== undefined && <Text color="muted" className="-mt-2 mb-1 px-1">{description}</Text>}
           {children}

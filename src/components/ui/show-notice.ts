@@ -1,7 +1,7 @@
 import type { MessageOptions } from 'react-native-flash-message';
-import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { runWhenUnlocked } from '@/stores/app-lock-store';
+import { announceMessage } from './announce-message';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -16,8 +16,6 @@ export type Notice = {
 export function showNotice(notice: Notice): void {
   const duration = notice.tone === 'positive' && !notice.action ? SHORT_DURATION_MS : LONG_DURATION_MS;
   const options: MessageOptions & Notice = { ...notice, duration };
-  runWhenUnlocked(() => {
-    showMessage(options);
-    AccessibilityInfo.announceForAccessibility(notice.message);
-  });
+  runWhenUnlocked(() => showMessage(options));
+  announceMessage(notice.message);
 }

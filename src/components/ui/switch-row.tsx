@@ -16,9 +16,10 @@ export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowPr
       trailing={(
         <Switch
           accessible
-          aria-checked={value}
-          aria-disabled={disabled}
-          aria-label={content.title}
+          // Switch does not map `aria-*` props to native ones.
+          accessibilityLabel={content.title}
+          accessibilityState={{ checked: value, disabled }}
+          style={{ alignSelf: 'center' }}
           value={value}
           disabled={disabled}
           hitSlop={12}

@@ -59,6 +59,7 @@ export function TextField({ label, hint, error, isInSheet, placeholder, secureTe
         </View>
         <Input
           aria-label={label}
+          accessibilityHint={error}
           className={styles.input()}
           placeholder={isFocused ? placeholder : undefined}
           placeholderTextColor={placeholderColor}

@@ -29,7 +29,7 @@ export const TONE_BACKGROUND_CLASSES: Record<Tone, string> = {
   accent: 'bg-accent',
 };
 
-type ColorToken = 'background' | 'background-transparent' | 'glow-start' | 'glow-end' | 'sheet' | 'outline' | 'foreground' | 'muted' | 'accent' | 'on-accent' | 'on-media';
+type ColorToken = 'background' | 'background-transparent' | 'glow-start' | 'glow-end' | 'muted' | 'accent' | 'on-accent' | 'on-media';
 
 /** Returns a token of `global.css`, for a prop that takes no class name. */
 export function useThemeColor(token: ColorToken): string {

@@ -12,13 +12,16 @@ import { ResponseButtons } from './components/response-buttons';
 
 export function AlarmResponseScreen(): ReactNode {
   const { t } = useTranslation();
-  const { armCommand } = useControlStatus(useActivePanel().id);
+  const { armCommand, otherCommands } = useControlStatus(useActivePanel().id);
+  // The banner of an unconfirmed Disarm offers Query Status, whose reply is then pasted here.
+  const pendingQuery = otherCommands.find(({ action, state }) => action === 'query' && state !== 'failed');
 
   return (
     <ScrollScreen header={<StackHeader title={t('alarmResponse.title')} />}>
       <AlarmCard />
       <ResponseButtons />
       <SmsUnavailableNotice />
+      {pendingQuery && <CommandBanner command={pendingQuery} />}
       {armCommand?.action === 'disarm' && <CommandBanner command={armCommand} />}
       <AddressSection />
     </ScrollScreen>

@@ -30,12 +30,9 @@ export function AlertLinkScreen(): ReactNode {
       footer={isEnabled && <Button icon="content-copy" label={t('alertLink.copy')} onPress={() => copyLink(panel.id)} />}
     >
       {isError && (
-        <NoticeCard
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('alertLink.unreadable')}
-          trailing={<Button variant="secondary" size="compact" label={t('common.retry')} onPress={() => void refetch()} />}
-        />
+        <NoticeCard icon="alert-circle-outline" tone="danger" title={t('alertLink.unreadable')}>
+          <Button variant="secondary" size="compact" label={t('common.retry')} onPress={() => void refetch()} />
+        </NoticeCard>
       )}
       {isEnabled !== undefined && <LinkSwitch panelId={panel.id} isEnabled={isEnabled} />}
       <Text color="muted" className="px-1">{t('alertLink.description')}</Text>

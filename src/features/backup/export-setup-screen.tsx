@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout/screen';
 import { StackHeader } from '@/components/layout/stack-header';
 import { Button, Text } from '@/components/ui';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { usePanels } from '@/hooks/use-panels';
+import { useProfiles } from '@/hooks/use-profiles';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { exportSetup } from '@/lib/services/backup/setup-export.service';
-import { listProfiles } from '@/lib/services/profile/profile-query.service';
 import { FileContents } from './components/file-contents';
 
 export function ExportSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const panels = usePanels();
-  const profiles = useDatabaseQuery(['profiles'], listProfiles);
+  const profiles = useProfiles();
   const { mutate: exportFile, isPending } = useServiceMutation(exportSetup);
 
   return (

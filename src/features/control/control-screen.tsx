@@ -19,26 +19,28 @@ import { SimWarnings } from './components/sim-warnings';
 import { UnclearedSlotWarnings } from './components/uncleared-slot-warnings';
 
 export function ControlScreen(): ReactNode {
-  const status = useControlStatus(useActivePanel().id);
+  const panel = useActivePanel();
+  const status = useControlStatus(panel.id);
   // One banner at most is above the arm buttons, so that they never need scrolling.
   const [firstCommand, ...remainingCommands] = [status.armCommand, ...status.otherCommands].filter(command => command !== null);
 
   return (
-    <ScrollScreen header={<ControlHeader />}>
-      {firstCommand && <CommandBanner command={firstCommand} />}
+    // The key scrolls to the arm state and closes open sheets when another panel becomes active.
+    <ScrollScreen key={panel.id} header={<ControlHeader />}>
+      {firstCommand && <CommandBanner key={firstCommand.id} command={firstCommand} />}
       <ArmStateCard status={status} />
       <ArmButtons status={status} />
-      <ArmingNotes />
       <SmsUnavailableNotice />
+      <ArmingNotes />
       {remainingCommands.map(command => <CommandBanner key={command.id} command={command} />)}
       <FaultList />
       <SimWarnings />
       <UnclearedSlotWarnings />
+      <ProfileNotice />
       <SecondaryButtons />
       <NextTimerCard />
       <OutputSection />
       <MissingTemplatesNote />
-      <ProfileNotice />
       <OneKeySection />
     </ScrollScreen>
   );

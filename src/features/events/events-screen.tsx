@@ -56,7 +56,9 @@ export function EventsScreen(): ReactNode {
     <Screen header={header}>
       {searchText !== null && <SearchField onSearch={setSearchText} />}
       <FilterBar filter={filter} onChange={setFilter} />
-      {!entries && query.searchText !== '' && <ActivityIndicator aria-label={t('events.search.inProgress')} className="mt-12" colorClassName="accent-muted" />}
+      {!entries && query.searchText !== '' && (
+        <ActivityIndicator accessible accessibilityLabel={t('events.search.inProgress')} className="mt-12" colorClassName="accent-muted" />
+      )}
       {entries?.length === 0 && (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
           <HistoryEmptyState query={query} onClearFilters={clearFilters} />

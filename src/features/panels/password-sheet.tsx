@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { PasswordRequest } from '@/stores/password-request-store';
+import type { SheetRequest } from '@/stores/create-request-store';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -8,11 +8,11 @@ import { usePanels } from '@/hooks/use-panels';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { newPanelSchema } from '@/lib/schemas/panel';
 import { savePassword } from '@/lib/services/security/password.service';
-import { usePasswordRequestStore } from '@/stores/password-request-store';
+import { usePasswordRequest } from '@/stores/password-request-store';
 
 const passwordFormSchema = newPanelSchema.pick({ password: true });
 
-function PasswordForm({ panelId, answer }: PasswordRequest): ReactNode {
+function PasswordForm({ panelId, answer }: SheetRequest<{ panelId: string }>): ReactNode {
   const { t } = useTranslation();
   const panelName = usePanels().find(panel => panel.id === panelId)?.name;
   const { mutateAsync: storePassword } = useServiceMutation(savePassword);
@@ -53,6 +53,6 @@ function PasswordForm({ panelId, answer }: PasswordRequest): ReactNode {
 
 /** Answers `requestPassword`. */
 export function PasswordSheet(): ReactNode {
-  const request = usePasswordRequestStore(state => state.request);
+  const request = usePasswordRequest();
   return request && <PasswordForm key={request.panelId} {...request} />;
 }

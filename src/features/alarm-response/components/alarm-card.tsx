@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getEventAppearance } from '@/components/base/event-appearance';
 import { Card, IconTile, Text } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { getEventTitle } from '@/lib/i18n/describe-event';
 import { findNewestAlarm, isRecentAlarm } from '@/lib/services/panel/alarm.service';
 
 /** Names the panel, and the sensor and time of its newest alarm. */
@@ -23,14 +23,14 @@ export function AlarmCard(): ReactNode {
       <View className="flex-row items-center gap-4">
         <IconTile icon={alarm ? 'alarm-light' : 'alarm-light-outline'} tone={alarm ? 'danger' : 'neutral'} size="large" />
         <View className="flex-1">
-          <Text variant="display">{panel.name}</Text>
+          <Text variant="title">{panel.name}</Text>
           <Text variant="heading" color={alarm ? 'danger' : 'muted'}>
-            {alarm ? getEventAppearance(alarm, t).title : t('alarmResponse.noAlarm')}
+            {alarm ? getEventTitle(alarm, t) : t('alarmResponse.noAlarm')}
           </Text>
           {alarm && <Text variant="heading">{formatInstant(alarm.at)}</Text>}
         </View>
       </View>
-      <Text color="muted" numberOfLines={4}>{alarm ? t('common.quotation', { text: alarm.rawText }) : t('alarmResponse.noAlarmHint')}</Text>
+      <Text color="muted" numberOfLines={alarm ? 4 : undefined}>{alarm ? t('common.quotation', { text: alarm.rawText }) : t('alarmResponse.noAlarmHint')}</Text>
     </Card>
   );
 }

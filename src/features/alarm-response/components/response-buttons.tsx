@@ -6,8 +6,8 @@ import { ActionTile } from '@/components/base/action-tile';
 import { ARM_STATE_ICONS } from '@/components/base/arm-state-icons';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { useSendCommand } from '@/hooks/use-send-command';
-import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { listCameras } from '@/lib/services/camera/camera-query.service';
 import { callPanel, dialNumber } from '@/lib/services/panel/call.service';
 
@@ -26,35 +26,35 @@ function CameraTile(): ReactNode {
     }
   }
 
-  return <ActionTile size="large" icon="cctv" label={t('common.tabs.Camera')} onPress={openCamera} />;
+  return <ActionTile size="extraLarge" icon="cctv" label={t('common.tabs.Camera')} onPress={openCamera} />;
 }
 
 function KeyholderTile(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { keyholderName, keyholderNumber } = useActivePanel();
-  const { mutate: dial } = useServiceMutation(dialNumber);
+  const { mutate: dial, isPending } = useExclusiveMutation(dialNumber);
 
   if (keyholderNumber === '') {
     const label = t('alarmResponse.addKeyholder');
-    return <ActionTile size="large" icon="account-plus-outline" label={label} onPress={() => navigation.navigate('EmergencyDetails')} />;
+    return <ActionTile size="extraLarge" icon="account-plus-outline" label={label} onPress={() => navigation.navigate('EmergencyDetails')} />;
   }
   const label = t('alarmResponse.callKeyholder', { name: keyholderName || keyholderNumber });
-  return <ActionTile size="large" icon="account-key" label={label} onPress={() => dial(keyholderNumber)} />;
+  return <ActionTile size="extraLarge" icon="account-key" label={label} disabled={isPending} onPress={() => dial(keyholderNumber)} />;
 }
 
 export function ResponseButtons(): ReactNode {
   const { t } = useTranslation();
   const panel = useActivePanel();
   const { canSend, sendCommand } = useSendCommand();
-  const call = useServiceMutation(callPanel);
+  const call = useExclusiveMutation(callPanel);
 
   return (
     <>
-      <View className="min-h-32 flex-row gap-3">
+      <View className="flex-row gap-3">
         <ActionTile
           isHighlighted
-          size="large"
+          size="extraLarge"
           icon="phone-in-talk"
           label={t('alarmResponse.listenIn')}
           disabled={call.isPending}
@@ -62,9 +62,9 @@ export function ResponseButtons(): ReactNode {
         />
         <CameraTile />
       </View>
-      <View className="min-h-32 flex-row gap-3">
+      <View className="flex-row gap-3">
         <ActionTile
-          size="large"
+          size="extraLarge"
           icon={ARM_STATE_ICONS.disarmed}
           label={t('commands.actions.disarm')}
           disabled={!canSend('disarm')}

@@ -18,7 +18,7 @@ export function AutomationSteps({ simNumber }: { simNumber: string }): ReactNode
 
   return (
     <Section title={t('alertLink.stepsTitle')} footnote={t(`alertLink.${platform}.footnote`)}>
-      <View role="radiogroup" className="flex-row gap-2">
+      <View role="radiogroup" aria-label={t('alertLink.stepsTitle')} className="flex-row gap-2">
         {PLATFORMS.map(option => (
           <Chip key={option} role="radio" label={t(`alertLink.${option}.name`)} isSelected={option === platform} onPress={() => setPlatform(option)} />
         ))}

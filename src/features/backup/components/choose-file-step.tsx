@@ -19,7 +19,7 @@ type ChooseFileStepProps = {
 export function ChooseFileStep({ onChoose }: ChooseFileStepProps): ReactNode {
   const { t } = useTranslation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  useAnnounceOnChange(errorMessage ?? '');
+  useAnnounceOnChange(errorMessage);
 
   // The error stays on the screen: one that names a record and field is too long for a flash notice.
   function pickFile(dependencies: AppDependencies): Promise<void> {

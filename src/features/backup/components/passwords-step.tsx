@@ -23,7 +23,7 @@ function MissingPasswordList({ panels, cameras }: MissingPasswords): ReactNode {
           tone="warning"
           title={panel.name}
           subtitle={t('backup.result.panelPassword')}
-          onPress={() => void requestPassword(panel.id)}
+          onPress={() => void requestPassword({ panelId: panel.id })}
         />
       ))}
       {cameras.map(camera => (

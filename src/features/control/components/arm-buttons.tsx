@@ -17,7 +17,7 @@ export function ArmButtons({ status }: { status: ControlStatus }): ReactNode {
   const { canSend, sendCommand } = useSendCommand();
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row gap-2 xs:gap-3">
       {BUTTONS.map(({ action, armState }) => (
         <ActionTile
           key={action}

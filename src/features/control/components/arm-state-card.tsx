@@ -29,7 +29,9 @@ export function ArmStateCard({ status }: { status: ControlStatus }): ReactNode {
   const evidenceText = armEvidence
     ? t(getEvidenceKey(armEvidence, status), { time: formatInstant(armEvidence.at) })
     : t('control.evidence.none');
+  const staleText = staleReason && t(`control.stale.${staleReason}`);
   useAnnounceOnChange(`${t('control.lastKnownState')}: ${stateText}`);
+  useAnnounceOnChange(staleText);
 
   return (
     <Card accessible className="flex-row items-center gap-4 p-4">
@@ -42,7 +44,7 @@ export function ArmStateCard({ status }: { status: ControlStatus }): ReactNode {
         <Text variant="caption" color="muted">{t('control.lastKnownState')}</Text>
         <Text variant={isArmStateCurrent ? 'display' : 'title'} color={isArmStateCurrent ? 'default' : 'muted'}>{stateText}</Text>
         <Text variant="caption" color="muted">{evidenceText}</Text>
-        {staleReason && <Text variant="label" color="warning" className="mt-1">{t(`control.stale.${staleReason}`)}</Text>}
+        {staleText !== null && <Text variant="label" color="warning" className="mt-1">{staleText}</Text>}
       </View>
     </Card>
   );

@@ -8,8 +8,8 @@ import { EVENT_TYPE_ICONS } from '@/components/base/event-appearance';
 import { Button, ListGroup, ListRow, Sheet, Text } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { useOpenFaults } from '@/hooks/use-open-faults';
-import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useZones } from '@/hooks/use-zones';
 import { markFaultFixed } from '@/lib/services/event/fault.service';
@@ -27,7 +27,7 @@ function FaultRow({ fault, zoneName }: { fault: OpenFault; zoneName: string | nu
   const { formatInstant } = useTimeFormat();
   const now = useCurrentTime('minute');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { mutate: markFixed, isPending } = useServiceMutation(markFaultFixed);
+  const { mutate: markFixed, isPending } = useExclusiveMutation(markFaultFixed);
   const title = [t(`faults.titles.${fault.type}`), zoneName].filter(Boolean).join(' · ');
   const minuteCount = Math.max(1, dayjs(now).diff(dayjs(fault.startedAt).startOf('minute'), 'minute'));
 

@@ -24,7 +24,7 @@ export function NextTimerCard(): ReactNode {
       tone="info"
       title={t(`control.nextTimer.${armState}`)}
       subtitle={`${dayjs(at).format('dddd')}, ${formatTime(at)}`}
-      trailing={syncStatus !== 'confirmed' && !panel.controlOnly && <Badge label={t(`sync.statuses.${syncStatus}`)} />}
+      badge={syncStatus !== 'confirmed' && !panel.controlOnly && <Badge label={t(`sync.statuses.${syncStatus}`)} />}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Output } from '@/types/panel';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ListGroup, ListRow, Section } from '@/components/ui';
+import { Button, ListGroup, RowContent, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useSendCommand } from '@/hooks/use-send-command';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -29,7 +29,7 @@ function OutputRow({ output }: { output: Output }): ReactNode {
         key={position}
         variant="secondary"
         size="compact"
-        label={t(`common.${position}`)}
+        label={t(`control.outputButtons.${position}`)}
         accessibilityLabel={t(`commands.actions.${action}`)}
         disabled={!canSend(action)}
         onPress={() => void sendCommand(action)}
@@ -38,13 +38,18 @@ function OutputRow({ output }: { output: Output }): ReactNode {
   });
 
   return (
-    <ListRow
-      icon={output === 'rfidSwitch' ? 'contactless-payment' : 'power-plug'}
-      tone={isOn ? 'positive' : 'neutral'}
-      title={t(`control.outputs.${output}`)}
-      subtitle={stateText}
-      trailing={<View className="flex-row gap-2">{buttons}</View>}
-    />
+    // The buttons move to a second line when their labels leave too little room for the name.
+    <View className="flex-row flex-wrap items-center justify-end gap-2 border-t border-divider px-3.5 py-2.5">
+      <View className="grow basis-32">
+        <RowContent
+          icon={output === 'rfidSwitch' ? 'contactless-payment' : 'power-plug'}
+          tone={isOn ? 'positive' : 'neutral'}
+          title={t(`control.outputs.${output}`)}
+          subtitle={stateText}
+        />
+      </View>
+      <View className="flex-row gap-2">{buttons}</View>
+    </View>
   );
 }
 

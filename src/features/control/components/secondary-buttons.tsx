@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionTile } from '@/components/base/action-tile';
 import { useActivePanel } from '@/hooks/use-active-panel';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { useSendCommand } from '@/hooks/use-send-command';
-import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { callPanel } from '@/lib/services/panel/call.service';
 
 export function SecondaryButtons(): ReactNode {
   const { t } = useTranslation();
   const panel = useActivePanel();
   const { canSend, sendCommand } = useSendCommand();
-  const call = useServiceMutation(callPanel);
+  const call = useExclusiveMutation(callPanel);
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row gap-2 xs:gap-3">
       <ActionTile
         size="small"
         icon="refresh"

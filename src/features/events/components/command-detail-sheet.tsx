@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, Sheet } from '@/components/ui';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { findCommand } from '@/lib/services/event/history-query.service';
 import { getCommandAppearance } from '../command-appearance';
+import { useCommand } from '../hooks/use-command';
 import { DetailRow } from './detail-row';
 
 export function CommandDetailSheet({ commandId, onClose }: { commandId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useTimeFormat();
-  const command = useDatabaseQuery(['command', commandId], database => findCommand(database, commandId));
+  const command = useCommand(commandId);
 
   if (!command) {
     return null;

@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import type { PanelEvent } from '@/lib/database/schema';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { getEventText } from '@/lib/i18n/describe-event';
-import { findCommand } from '@/lib/services/event/history-query.service';
+import { useCommand } from '../hooks/use-command';
 import { DetailRow } from './detail-row';
 
 function AnsweredCommandRow({ commandId }: { commandId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useTimeFormat();
-  const command = useDatabaseQuery(['command', commandId], database => findCommand(database, commandId));
+  const command = useCommand(commandId);
 
   return command && (
     <DetailRow label={t('events.fields.replyTo')} value={`${t(`commands.actions.${command.action}`)} · ${formatInstant(command.createdAt)}`} />

@@ -36,7 +36,7 @@ export function HistoryList({ entries, paddingBottom, onEndReached, onSelect }: 
 
   return (
     <FlashList
-      aria-label={t('events.listLabel')}
+      accessibilityLabel={t('events.listLabel')}
       data={entries}
       keyExtractor={entry => String(entry.sequence)}
       renderItem={renderRow}

@@ -3,8 +3,8 @@ import type { MessageReview } from '@/stores/message-review-store';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { useIngestionNotice } from '@/hooks/use-ingestion-notice';
-import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { ingestMessage } from '@/lib/services/message/message.service';
 import { closeMessageReview, useMessageReviewStore } from '@/stores/message-review-store';
 
@@ -18,7 +18,7 @@ type AddButtonProps = {
 export const AddButton = memo(({ review, panelId, disabled }: AddButtonProps): ReactNode => {
   const { t } = useTranslation();
   const showIngestionNotice = useIngestionNotice();
-  const { mutate, isPending, isSuccess } = useServiceMutation(ingestMessage, {
+  const { mutate, isPending } = useExclusiveMutation(ingestMessage, {
     onSuccess: (ingestion) => {
       closeMessageReview(review.id);
       showIngestionNotice(ingestion);
@@ -31,5 +31,5 @@ export const AddButton = memo(({ review, panelId, disabled }: AddButtonProps): R
     }
   }
 
-  return <Button label={t('paste.add')} disabled={disabled || isPending || isSuccess} onPress={addMessage} />;
+  return <Button label={t('paste.add')} disabled={disabled || isPending} onPress={addMessage} />;
 });

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/ui';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useProfiles } from '@/hooks/use-profiles';
 import { describeArmText, describeProfileOrigin, getProfileName } from '@/lib/i18n/describe-profile';
-import { listProfiles } from '@/lib/services/profile/profile-query.service';
 
 type ProfileFieldProps = {
   profileId: string;
@@ -12,7 +11,7 @@ type ProfileFieldProps = {
 
 export function ProfileField({ profileId, onChange }: ProfileFieldProps): ReactNode {
   const { t } = useTranslation();
-  const profiles = useDatabaseQuery(['profiles'], listProfiles);
+  const profiles = useProfiles();
   const options = profiles.map(profile => ({ value: profile.id, title: getProfileName(profile, t), subtitle: describeProfileOrigin(profile, t) }));
   const selectedProfile = profiles.find(profile => profile.id === profileId);
   const hint = selectedProfile && `${describeArmText(selectedProfile, t)}\n${describeProfileOrigin(selectedProfile, t)}`;

@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+export type SheetRequest<Details> = Details & { answer: (isAccepted: boolean) => void };
+
+type RequestStore<Details> = {
+  /** For the sheet that answers the request. */
+  useRequest: () => SheetRequest<Details> | null;
+  /** Resolves to the user's answer. An earlier request that is still open resolves to false. */
+  openRequest: (details: Details) => Promise<boolean>;
+};
+
+/** Lets any code await the answer of a sheet that the app shell mounts. */
+export function createRequestStore<Details extends object>(): RequestStore<Details> {
+  const useStore = create<{ request: SheetRequest<Details> | null }>(() => ({ request: null }));
+
+  function openRequest(details: Details): Promise<boolean> {
+    useStore.getState().request?.answer(false);
+    return new Promise((resolve) => {
+      function answer(isAccepted: boolean): void {
+        useStore.setState({ request: null });
+        resolve(isAccepted);
+      }
+      useStore.setState({ request: { ...details, answer } });
+    });
+  }
+
+  return { useRequest: () => useStore(state => state.request), openRequest };
+}
