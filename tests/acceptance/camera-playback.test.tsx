@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { setAppLockEnabled, setControlOnly } from '@/lib/services/settings/security-settings.service';
 import { advanceTime, fillField, launchApp, openTab, pressButton, setAppState } from '../support/app-driver';
 import { createCameraFixture } from '../support/camera-fixture';
@@ -24,11 +25,15 @@ async function playCamera() {
   act(() => dependencies.playerState.props.onProgress(1));
 }
 
-it('shows Connecting until the first frame', async () => {
+it('shows Connecting before the first frame', async () => {
   await openCamera();
-  expect(screen.getByText('Connecting…')).toBeOnTheScreen();
 
-  act(() => dependencies.playerState.props.onProgress(1));
+  expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+});
+
+it('shows Live after the first frame', async () => {
+  await playCamera();
+
   expect(screen.getByText('Live')).toBeOnTheScreen();
 });
 
@@ -42,11 +47,25 @@ it('leaves full screen and shows Camera unreachable after a stall', async () => 
   expect(screen.getByText(/^The video stopped/)).toBeOnTheScreen();
 });
 
-it('is muted until the user turns the sound on', async () => {
+it('announces a stall with its cause', async () => {
   await playCamera();
+
+  await advanceTime(10_000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Camera unreachable. The video stopped. The connection may be too weak.');
+});
+
+it('starts muted', async () => {
+  await playCamera();
+
   expect(dependencies.playerState.props.isMuted).toBe(true);
+});
+
+it('turns the sound on', async () => {
+  await playCamera();
 
   await pressButton('Turn sound on');
+
   expect(dependencies.playerState.props.isMuted).toBe(false);
 });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { TEST_CAMERA_LOGIN } from '../../dev/test-logins';
 import { advanceTime, fillField, launchApp, openTab, pressButton } from '../support/app-driver';
 import { createCameraFixture } from '../support/camera-fixture';
+import { listRendersOutside } from '../support/render-tracking';
 
 /** Longer than a scan of the 13 other hosts in a /28. */
 const SCAN_DURATION_MS = 5000;
@@ -25,10 +26,13 @@ async function connectToCamera(password: string) {
   await pressButton('Connect');
 }
 
-it('asks for the permission only when the scan starts', async () => {
+it('does not ask for the permission before a scan', () => {
   expect(localNetwork.promptCount).toBe(0);
+});
 
+it('asks for the permission when the scan starts', async () => {
   await pressButton('Scan for cameras');
+
   expect(localNetwork.promptCount).toBe(1);
 });
 
@@ -56,6 +60,14 @@ it('sends the login only to the chosen camera', async () => {
 
   const requestsWithLogin = fixture.requests.filter(request => request.headers.authorization || request.body.includes('UsernameToken'));
   expect(new Set(requestsWithLogin.map(request => request.url.hostname))).toEqual(new Set(['127.0.0.7']));
+});
+
+it('renders only the password field on a keystroke', async () => {
+  await pressButton('Scan for cameras');
+  await pressButton(/127\.0\.0\.7/);
+  await fillField('Password', 'p');
+
+  expect(await listRendersOutside(element => element.props.name === 'password', () => fillField('Password', 'po'))).toEqual([]);
 });
 
 it('reports a wrong password and allows another attempt', async () => {

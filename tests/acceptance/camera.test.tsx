@@ -135,6 +135,18 @@ it('plays the new address after an edit', async () => {
   expect(fixture.dependencies.playerState.props.source.url).toBe('http://127.0.0.7/video.mp4');
 });
 
+it('can delete again after a failed write', async () => {
+  await fixture.addCamera();
+  failWrites(fixture.dependencies.database, 'DELETE', 'cameras');
+  await openEditForm();
+
+  await pressButton('Delete camera');
+  await pressButton('Delete');
+
+  expect(screen.getByText(/nothing was saved/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete camera' })).toBeEnabled();
+});
+
 describe('deleting a camera with unsaved edits', () => {
   beforeEach(async () => {
     await addCameraWithSnapshot();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createPanelFixture } from '../support/panel-fixture';
 import { launchSetupScreen } from '../support/sync-driver';
 
@@ -8,6 +9,10 @@ beforeEach(async () => {
 
 it('names the number to let through Do Not Disturb', () => {
   expect(screen.getByText(/Save \+447700900123 as a contact, and let it through Do Not Disturb/)).toBeOnTheScreen();
+});
+
+it('gives the Do Not Disturb steps of this platform', () => {
+  expect(screen.getByText(Platform.select({ ios: /Emergency Bypass/, android: /starred contacts/ }))).toBeOnTheScreen();
 });
 
 it('covers the features that are operated at the panel', () => {

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getPanelPasswordKey } from '@/lib/services/security/secret.service';
+import { setAppLockEnabled } from '@/lib/services/settings/security-settings.service';
 import { lockApp } from '@/stores/app-lock-store';
 import { createFakeSmsComposer } from '../../dev/fakes/fake-sms-composer';
 import { advanceTime, fillField, launchApp, openTab, pressButton } from '../support/app-driver';
@@ -40,6 +41,13 @@ describe('13 alert numbers', () => {
     }
 
     expect(screen.getAllByText('On the panel')).toHaveLength(13);
+  });
+
+  it('shows which message the question is about', async () => {
+    await startSync();
+    await pressButton('Sent');
+
+    expect(screen.getByRole('progressbar', { name: 'Text message 2 of 3' })).toBeOnTheScreen();
   });
 
   it('stops at "Not sent"', async () => {
@@ -98,6 +106,13 @@ describe('a sent change', () => {
     await fixture.sendNextMessage();
   });
 
+  it('is listed while it awaits its reply', async () => {
+    await launchSetupScreen(fixture, 'Send changes');
+
+    expect(screen.getByText('W1 · Hall')).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing to send')).toBeNull();
+  });
+
   it.each([
     ['10 minutes pass', () => advanceTime(10 * MINUTE_MS)],
     ['the user says that no reply arrived', () => pressButton('No reply arrived')],
@@ -146,4 +161,24 @@ it('asks for a missing password and then sends', async () => {
   await pressButton(/^Save/);
 
   expect(fixture.readSentTexts()).toEqual(['004321#TEL#sms#1#111#']);
+});
+
+it('lists a change that the profile cannot send', async () => {
+  fixture.setTemplates({ zoneSet: '' });
+  fixture.saveZone();
+  await launchSetupScreen(fixture, 'Send changes');
+
+  expect(screen.getByRole('heading', { name: 'Can’t be sent by text' })).toBeOnTheScreen();
+  expect(screen.getByText('W1 · Hall')).toBeOnTheScreen();
+});
+
+it('authenticates once after a double tap on Sync', async () => {
+  await fixture.saveSchedule();
+  await setAppLockEnabled(fixture.dependencies, true);
+  await launchSetupScreen(fixture, 'Schedules');
+  const authenticate = jest.spyOn(fixture.dependencies.authenticator, 'authenticate');
+  fireEvent.press(screen.getByRole('button', { name: 'Sync · 1 text message' }));
+  await pressButton('Sync · 1 text message');
+
+  expect(authenticate).toHaveBeenCalledTimes(1);
 });

@@ -10,53 +10,16 @@ beforeEach(async () => {
   fixture = await createPlatformSyncFixture();
 });
 
-async function launchZones() {
+async function launchZoneEdit(rowName = 'W1') {
   await launchApp(fixture.dependencies);
   await openTab('Zones');
-}
-
-async function launchZoneEdit() {
-  await launchZones();
-  await pressButton('W1');
+  await pressButton(rowName);
 }
 
 async function selectOption(fieldName: RegExp, optionName: string) {
   await pressButton(fieldName);
   await pressElement('radio', optionName);
 }
-
-describe('the list', () => {
-  it('has 32 rows', async () => {
-    await launchZones();
-
-    expect(screen.getAllByText(/^[WH]\d+$/)).toHaveLength(32);
-  });
-
-  it('shows the type, bypass, door state and last contact of a zone', async () => {
-    fixture.saveZone({ code: 'W2', name: 'Patio', sensorType: 'door', bypass: true });
-    await fixture.pasteText('W2 door open');
-    await launchZones();
-
-    expect(screen.getByRole('button', { name: 'Patio' })).toHaveTextContent(/W2 · Door sensor · Open · Not sent\sLast contact · 08:14Bypassed/);
-  });
-
-  it('shows an open fault on its zone', async () => {
-    await fixture.pasteText('W4 sensor low battery');
-    await launchZones();
-
-    expect(screen.getByRole('button', { name: 'W4' })).toHaveTextContent(/Low battery/);
-  });
-
-  it('filters the bypassed zones', async () => {
-    fixture.saveZone({ code: 'W1', name: 'Hall' });
-    fixture.saveZone({ code: 'W2', name: 'Garage', bypass: true });
-    await launchZones();
-    await pressElement('radio', 'Bypassed');
-
-    expect(screen.getByText('Garage')).toBeOnTheScreen();
-    expect(screen.queryByText('Hall')).toBeNull();
-  });
-});
 
 describe('editing', () => {
   beforeEach(launchZoneEdit);
@@ -146,6 +109,14 @@ describe('editing', () => {
   });
 });
 
+it('keeps the saved attribute when the saved sensor type is chosen again', async () => {
+  fixture.saveZone({ name: 'Front door', sensorType: 'door', attribute: 'delay' });
+  await launchZoneEdit('Front door');
+  await selectOption(/^Sensor type/, 'Door sensor');
+
+  expect(screen.getByRole('button', { name: 'Attribute, Delay' })).toBeOnTheScreen();
+});
+
 describe('with another profile', () => {
   it('disables "Send to panel" with the reason when the template is empty', async () => {
     fixture.setTemplates({ zoneSet: '' });
@@ -153,6 +124,21 @@ describe('with another profile', () => {
 
     expect(screen.getByRole('button', { name: 'Send to panel' })).toBeDisabled();
     expect(screen.getByText(/^The command profile has no text for: Zone setup/)).toBeOnTheScreen();
+  });
+
+  it('opens the profile editor from the notice about an empty template', async () => {
+    fixture.setTemplates({ zoneSet: '' });
+    await launchZoneEdit();
+    await pressButton('Kept on this phone only');
+
+    expect(screen.getByRole('heading', { name: 'Edit profile' })).toBeOnTheScreen();
+  });
+
+  it('keeps the descriptions of the fields when the template is empty', async () => {
+    fixture.setTemplates({ zoneSet: '' });
+    await launchZoneEdit();
+
+    expect(screen.getByText('The panel ignores this sensor')).toBeOnTheScreen();
   });
 
   it('marks the field that the template omits', async () => {

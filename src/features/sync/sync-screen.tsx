@@ -12,7 +12,6 @@ import { useSendChanges } from '@/hooks/use-send-changes';
 import { useSetupLabels } from '@/hooks/use-setup-labels';
 import { useSyncPlan } from '@/hooks/use-sync-plan';
 import { listRecordsOfMessages } from '@/lib/protocol/setup-messages';
-import { isInactiveSlot } from '@/lib/protocol/setup-record';
 import { listSetupRecords } from '@/lib/services/setup/setup-query.service';
 import { SETUP_ACTIONS } from '@/types/command';
 import { MessageRow } from './components/message-row';
@@ -51,15 +50,14 @@ export function SyncScreen(): ReactNode {
   const plan = useSyncPlan(scope);
   const records = useDatabaseQuery(['setup-records', panel.id], database => listSetupRecords(database, panel.id, SETUP_ACTIONS));
   const sentRecords = records.filter(record => record.syncStatus === 'sent');
-  // A deleted or disabled slot must be cleared, not entered, and has its own notice.
-  const keypadRecords = plan?.blockedChanges.map(change => change.record).filter(record => !isInactiveSlot(record)) ?? [];
-  const isInSync = plan?.messages.length === 0 && plan.blockedChanges.length === 0 && sentRecords.length === 0;
+  const blockedRecords = plan?.blockedChanges.map(change => change.record) ?? [];
+  const isInSync = plan?.messages.length === 0 && blockedRecords.length === 0 && sentRecords.length === 0;
 
   return (
     <SetupListScreen scope={scope} header={<StackHeader title={t('sync.title')} subtitle={panel.name} />}>
       <RecordSection title={t('sync.statuses.sent')} records={sentRecords} />
       {plan && <UnsentMessageSection panelId={panel.id} messages={plan.messages} />}
-      <RecordSection title={t('sync.enterAtPanel')} records={keypadRecords} />
+      <RecordSection title={t('sync.unsendable')} records={blockedRecords} />
       {isInSync && <EmptyState icon="message-check-outline" title={t('sync.nothingToSend')} description={t('sync.emptyDescription')} />}
     </SetupListScreen>
   );

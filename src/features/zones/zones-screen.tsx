@@ -1,24 +1,22 @@
 import type { ReactNode } from 'react';
+import type { ZoneFilter } from './components/zone-filter-bar';
 import type { Zone } from '@/lib/database/schema';
 import type { SyncScope } from '@/lib/services/setup/sync.service';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { SyncNotices } from '@/components/base/setup/sync-notices';
 import { ScrollScreen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/tab-header';
-import { Button, Chip, EmptyState, FieldMessage, ListGroup, Section } from '@/components/ui';
+import { Button, EmptyState, FieldMessage, ListGroup, Section } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useOpenFaults } from '@/hooks/use-open-faults';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useZones } from '@/hooks/use-zones';
 import { UnsentChangesCard } from './components/unsent-changes-card';
 import { ZoneDetailsSheet } from './components/zone-details-sheet';
+import { ZoneFilterBar } from './components/zone-filter-bar';
 import { ZoneRow } from './components/zone-row';
-
-const ZONE_FILTERS = ['all', 'named', 'open', 'bypassed'] as const;
-type ZoneFilter = typeof ZONE_FILTERS[number];
 
 const FILTER_PREDICATES: Record<ZoneFilter, (zone: Zone) => boolean> = {
   all: () => true,
@@ -26,20 +24,6 @@ const FILTER_PREDICATES: Record<ZoneFilter, (zone: Zone) => boolean> = {
   open: zone => zone.doorState === 'open',
   bypassed: zone => zone.bypass,
 };
-
-function FilterChips({ activeFilter, onChange }: { activeFilter: ZoneFilter; onChange: (filter: ZoneFilter) => void }): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -mt-1 -mb-3 shrink-0 grow-0">
-      <View role="radiogroup" aria-label={t('zones.filter')} className="flex-row gap-2 px-4 pt-1 pb-3">
-        {ZONE_FILTERS.map(filter => (
-          <Chip key={filter} role="radio" label={t(`zones.filters.${filter}`)} isSelected={filter === activeFilter} onPress={() => onChange(filter)} />
-        ))}
-      </View>
-    </ScrollView>
-  );
-}
 
 type ZoneSectionProps = {
   title: string;
@@ -88,7 +72,7 @@ export function ZonesScreen(): ReactNode {
 
   return (
     <ScrollScreen header={<TabHeader title={t('common.tabs.Zones')} subtitle={subtitle} />}>
-      <FilterChips activeFilter={activeFilter} onChange={setActiveFilter} />
+      <ZoneFilterBar activeFilter={activeFilter} onChange={setActiveFilter} />
       {!panel.controlOnly && (
         <>
           <SyncNotices scope={scope} />

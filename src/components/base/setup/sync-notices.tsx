@@ -8,6 +8,7 @@ import { useActivePanel } from '@/hooks/use-active-panel';
 import { useProfile } from '@/hooks/use-profile';
 import { useSetupLabels } from '@/hooks/use-setup-labels';
 import { useSyncPlan } from '@/hooks/use-sync-plan';
+import { groupBy } from '@/lib/group-by';
 import { listRecordsOfMessages } from '@/lib/protocol/setup-messages';
 import { PendingRepliesCard } from './pending-replies-card';
 import { UnclearedSlotNotices } from './uncleared-slot-notices';
@@ -56,8 +57,16 @@ function BlockedChangeNotices({ plan }: { plan: SyncPlan }): ReactNode {
   const { t } = useTranslation();
   const { describeRecord } = useSetupLabels();
 
-  return plan.blockedChanges.map(({ record, reason }) => reason !== 'noTemplate' && (
-    <NoticeCard key={record.id} icon="message-off-outline" tone="warning" title={describeRecord(record)} subtitle={t(`sync.errors.${reason}`)} />
+  return [...groupBy(plan.blockedChanges, change => change.reason)].map(([reason, changes]) => reason !== 'noTemplate' && (
+    <NoticeCard
+      key={reason}
+      icon="message-off-outline"
+      tone="warning"
+      title={t('sync.unsendable')}
+      subtitle={changes.map(change => describeRecord(change.record)).join(', ')}
+    >
+      <Text variant="caption" color="muted">{t(`sync.errors.${reason}`)}</Text>
+    </NoticeCard>
   ));
 }
 
