@@ -16,7 +16,7 @@ import { findTaughtPhrase } from './taught-phrases';
 import { hasOnlyConcepts } from './terms';
 import { tokenizeText } from './tokenize-text';
 
-export type ParserContext = Names & { profile: CommandProfile };
+type ParserContext = Names & { profile: CommandProfile };
 
 const UNRECOGNIZED_MESSAGE: ParsedMessage = {
   type: 'other',

@@ -72,9 +72,9 @@ describe.each([
   ['a labelled value', ['Key 1: arm', 'Button A: Stay arm', 'Message 1: System armed', 'PGM1: System armed', 'Power-on state: armed']],
   ['a stored text', ['Armed message: House is armed', 'Taste 1: Scharf', 'Zone 3, away arm']],
   ['an empty value', ['Armed: --', 'Armed areas: -']],
-  ['a setting', ['Arm 21:30 OK', 'Timer 2 saved\nArmed 22:00', 'Armed delay 20', 'Arm SMS: on', 'Auto arm enabled', 'Remote disarm: on', 'Night mode 22:00-06:00']],
+  ['a setting', ['Arm 21:30 OK', 'Timer 2 saved\nArmed 22:00', 'Armed delay 20', 'Arm SMS: on', 'Arm/Disarm SMS: off', 'Auto arm enabled', 'Remote disarm: on', 'Night mode 22:00-06:00']],
   ['an echoed command', ['•••• Arm', '*ARM#', 'Arm command accepted', 'ARM\nBusy', 'Arm, zone 3 open']],
-  ['an uncertain mode', ['Home', 'Away', 'Armed\nStay', 'Home\narmed', 'Pet mode armed', 'Armed in pet mode']],
+  ['an uncertain mode', ['Home', 'Away', 'Armed\nStay', 'Home\narmed', 'Day mode', 'Pet mode armed', 'Armed in pet mode']],
   ['another subject', ['Zone 4 armed', 'Siren armed', 'Arm rest', 'Armed gang arrested']],
   ['an unknown qualifier', ['System nearly armed', 'System armed faild', 'Armed mode exited']],
 ])('%s', (_, texts) => {

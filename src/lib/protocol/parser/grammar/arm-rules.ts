@@ -43,7 +43,7 @@ export const ARM_RULES: GrammarRule[] = [
   // "Not armed", "armed: no", "area 2 off", "arm failed"
   [['negation', 'no', 'none'], [...ARMED_KEYWORDS, 'ready'], 'notArmed'],
   [ARMED_KEYWORDS, SWITCHED_OFF, 'notArmed'],
-  [['disarmed', 'disarm'], SWITCHED_OFF, 'irrelevant'],
+  [['disarmed', 'disarm'], SWITCHED_OFF, 'disabled'],
   [['partition'], ['off', 'none', 'open'], 'notArmed'],
   [ARM_KEYWORDS, ['failure'], 'refusal'],
   [ARM_VERBS, ['fault'], 'refusal'],
