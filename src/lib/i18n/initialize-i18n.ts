@@ -18,13 +18,15 @@ const RESOURCES: Record<Language, { translation: object }> = {
 
 /** Synchronous, because the translations are bundled. Uses the default instance, which `t` from i18next reads. */
 export function initializeI18n(language: Language = FALLBACK_LANGUAGE): i18n {
-  void i18next.init({
-    resources: RESOURCES,
-    lng: language,
-    fallbackLng: FALLBACK_LANGUAGE,
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
+  if (!i18next.isInitialized) {
+    void i18next.init({
+      resources: RESOURCES,
+      lng: language,
+      fallbackLng: FALLBACK_LANGUAGE,
+      initAsync: false,
+      interpolation: { escapeValue: false },
+    });
+  }
   applyLanguage(language);
   return i18next;
 }
