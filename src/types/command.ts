@@ -16,7 +16,8 @@ export type ControlAction = typeof CONTROL_ACTIONS[number];
 export const SETUP_ACTIONS = ['zoneSet', 'rfidSet', 'schedSet', 'numbersSet', 'cidSet'] as const;
 export type SetupAction = typeof SETUP_ACTIONS[number];
 
-export type CommandAction = ControlAction | SetupAction;
+export const COMMAND_ACTIONS = [...CONTROL_ACTIONS, ...SETUP_ACTIONS];
+export type CommandAction = typeof COMMAND_ACTIONS[number];
 
 export type CommandState = 'draft' | 'sent' | 'confirmed' | 'failed' | 'cancelled';
 

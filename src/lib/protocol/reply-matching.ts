@@ -64,8 +64,8 @@ function rejectsCommand(message: ParsedMessage, command: CommandRequest): boolea
 /** A bare "OK" that follows a control command may be the reply to that one, so it confirms no older setup command. */
 function listCandidates<T extends CommandRequest>(message: ParsedMessage, openCommands: T[]): T[] {
   const newestByTarget = openCommands.filter(command => command === openCommands.find(other => other.target === command.target));
-  const isBareAcknowledgement = message.isAcknowledgement && !message.setupAction && message.zoneCode === null && message.slot === null;
-  if (!isBareAcknowledgement) {
+  const isUncitedAcknowledgement = message.isAcknowledgement && !message.setupAction && message.zoneCode === null && message.slot === null;
+  if (!isUncitedAcknowledgement) {
     return newestByTarget;
   }
   return newestByTarget.filter((command, index) => !isSetupCommand(command) || newestByTarget.slice(0, index).every(isSetupCommand));

@@ -1,10 +1,9 @@
-import type { Schedule } from '@/lib/database/schema';
-import type { DayOfWeek } from '@/types/setup';
+import type { DayOfWeek, ScheduleTimes } from '@/types/setup';
 import { DAYS_OF_WEEK } from '@/types/setup';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
-type WeeklyTimes = Pick<Schedule, 'days' | 'armTime' | 'disarmTime'>;
+type WeeklyTimes = Omit<ScheduleTimes, 'mode'>;
 
 /** A half-open interval within one day, in minutes from midnight. */
 export type ArmedPeriod = { day: DayOfWeek; startMinute: number; endMinute: number };

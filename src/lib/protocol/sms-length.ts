@@ -5,6 +5,9 @@ const ENCODINGS = {
   'UCS-2': { bitsPerUnit: 16, limit: 70 },
 };
 
+/** Replaces a password that is not at hand, so that a measurement is an upper bound. */
+export const LONGEST_PASSWORD = '000000';
+
 export type SmsMeasurement = {
   encoding: keyof typeof ENCODINGS;
   /** Septets in GSM-7, UTF-16 code units in UCS-2. */

@@ -2,17 +2,17 @@ import type { Command } from '@/lib/database/schema';
 import type { CommandFailureReason } from '@/types/command';
 import type { SyncAttempt, SyncStatus } from '@/types/setup';
 
-type CommandOutcome = Pick<Command, 'id' | 'state' | 'failureReason'>;
+type AttemptCommand = Pick<Command, 'id' | 'state' | 'failureReason'>;
 
 export type SyncState = { syncStatus: SyncStatus; syncAttempt: SyncAttempt | null };
 
 export const UNSENT_STATE: SyncState = { syncStatus: 'unsent', syncAttempt: null };
 
-function isConfirmed(command: CommandOutcome): boolean {
+function isConfirmed(command: AttemptCommand): boolean {
   return command.state === 'confirmed';
 }
 
-function findFailureReason(commands: CommandOutcome[]): CommandFailureReason | null {
+function findFailureReason(commands: AttemptCommand[]): CommandFailureReason | null {
   return commands.find(command => command.state === 'failed')?.failureReason ?? null;
 }
 
@@ -20,7 +20,7 @@ function findFailureReason(commands: CommandOutcome[]): CommandFailureReason | n
  * Derives a record's state from `commands`, those that `attempt` lists. Once its own commands are
  * confirmed, the record also waits for the concurrent ones: the acknowledgement may have been theirs.
  */
-export function deriveSyncState(attempt: SyncAttempt, commands: CommandOutcome[]): SyncState {
+export function deriveSyncState(attempt: SyncAttempt, commands: AttemptCommand[]): SyncState {
   const uncancelledCommands = commands.filter(command => command.state !== 'cancelled');
   const ownCommands = uncancelledCommands.filter(command => attempt.commandIds.includes(command.id));
   if (ownCommands.length === 0) {

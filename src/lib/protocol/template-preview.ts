@@ -3,10 +3,8 @@ import type { TemplateValues } from './template';
 import type { CommandAction } from '@/types/command';
 import { getControlValues } from './control-text';
 import { PASSWORD_MASK } from './redaction';
-import { measureSms } from './sms-length';
+import { LONGEST_PASSWORD, measureSms } from './sms-length';
 import { renderTemplate } from './template';
-
-const MAX_PASSWORD_LENGTH = 6;
 
 /** From the range that is reserved for fiction. */
 const EXAMPLE_PHONE_NUMBER = '+447700900456';
@@ -27,5 +25,5 @@ export function renderPreview(template: string, action: CommandAction, values: T
 
 /** Measures with the longest password, because the mask has another length and is not in the GSM alphabet. */
 export function measurePreview(previewText: string): SmsMeasurement {
-  return measureSms(previewText.replaceAll(PASSWORD_MASK, '0'.repeat(MAX_PASSWORD_LENGTH)));
+  return measureSms(previewText.replaceAll(PASSWORD_MASK, LONGEST_PASSWORD));
 }

@@ -1,16 +1,13 @@
 import type { TemplateValues } from './template';
 import type { CommandAction } from '@/types/command';
 import type { Templates } from '@/types/profile';
-import { CONTROL_ACTIONS, SETUP_ACTIONS } from '@/types/command';
 import { ONE_KEY_MODES, USER_SLOTS } from '@/types/panel';
 import { getControlValues } from './control-text';
 import { PASSWORD_MASK } from './redaction';
 import { listPlaceholders, PLACEHOLDERS, renderTemplate, splitTemplate, usesPlaceholder } from './template';
 import { normalizeText } from './text-normalization';
 
-export const COMMAND_ACTIONS = [...CONTROL_ACTIONS, ...SETUP_ACTIONS];
-
-export type TemplateError = 'unknownPlaceholder' | 'unavailablePlaceholder' | 'sameAsDisarm' | 'sameAsAway';
+type TemplateError = 'unknownPlaceholder' | 'unavailablePlaceholder' | 'sameAsDisarm' | 'sameAsAway';
 
 /** Stands for any value of a setup record. A private-use character, so normalisation keeps it. */
 const WILDCARD = '\uE000';

@@ -1,7 +1,7 @@
 import { BUILT_IN_PROFILES, DEFAULT_PROFILE } from '@/lib/protocol/built-in-profiles';
 import { listPlaceholders } from '@/lib/protocol/template';
 import { renderPreview } from '@/lib/protocol/template-preview';
-import { COMMAND_ACTIONS } from '@/lib/protocol/template-validation';
+import { COMMAND_ACTIONS } from '@/types/command';
 import { profileSchema } from './profile';
 
 function listIssues(changes) {

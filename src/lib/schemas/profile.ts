@@ -3,15 +3,22 @@ import type { AttributeCodes } from '@/types/profile';
 import * as z from 'zod/v3';
 import { BUILT_IN_PROFILES } from '@/lib/protocol/built-in-profiles';
 import { hasLiteralPassword } from '@/lib/protocol/redaction';
-import { COMMAND_ACTIONS, findTemplateError } from '@/lib/protocol/template-validation';
+import { findTemplateError } from '@/lib/protocol/template-validation';
+import { COMMAND_ACTIONS } from '@/types/command';
 import { MAX_MESSAGE_LENGTH } from '@/types/message';
 import { PHRASE_MEANING_GROUPS } from '@/types/profile';
 import { ZONE_ATTRIBUTES, ZONE_CODES } from '@/types/zone';
 import { toMessage } from './message-key';
 import { createChoiceSchema, textSchema } from './primitives';
 
-export const MAX_PROFILE_NAME_LENGTH = 60;
+const MAX_PROFILE_NAME_LENGTH = 60;
 const MAX_TEMPLATE_LENGTH = 500;
+
+/** Returns "`name` (`label`)", with `name` shortened to fit. */
+export function formatCopyName(name: string, label: string | number): string {
+  const suffix = ` (${label})`;
+  return name.slice(0, MAX_PROFILE_NAME_LENGTH - suffix.length) + suffix;
+}
 
 const templateSchema = textSchema
   // Unlike `max`, a failing `custom` skips the later checks, which are slow for a huge text.

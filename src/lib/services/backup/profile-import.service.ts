@@ -2,10 +2,10 @@ import type { Database } from '@/lib/database/database';
 import type { CommandProfile } from '@/types/profile';
 import { createId } from '@/lib/database/create-id';
 import { profiles } from '@/lib/database/schema';
-import { COMMAND_ACTIONS } from '@/lib/protocol/template-validation';
-import { MAX_PROFILE_NAME_LENGTH } from '@/lib/schemas/profile';
+import { formatCopyName } from '@/lib/schemas/profile';
 import { mayContainPassword } from '@/lib/schemas/setup-file';
 import { listProfiles } from '@/lib/services/profile/profile-query.service';
+import { COMMAND_ACTIONS } from '@/types/command';
 import { ZONE_ATTRIBUTES } from '@/types/zone';
 
 /** Equal for two profiles that a setup file would hold identically, whatever the order of their keys. */
@@ -17,11 +17,6 @@ function getProfileKey({ name, baseProfileId, templates, attributeCodes, taughtP
     ZONE_ATTRIBUTES.map(attribute => attributeCodes[attribute]),
     taughtPhrases.filter(phrase => !mayContainPassword(phrase)).map(({ text, meaning, zoneCode }) => [text, meaning, zoneCode]),
   ]);
-}
-
-function formatCopyName(name: string, copyNumber: number): string {
-  const suffix = ` (${copyNumber})`;
-  return name.slice(0, MAX_PROFILE_NAME_LENGTH - suffix.length) + suffix;
 }
 
 /**

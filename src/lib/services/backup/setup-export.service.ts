@@ -8,13 +8,13 @@ import { UserFacingError } from '@/lib/errors';
 import { isBuiltInProfile } from '@/lib/protocol/built-in-profiles';
 import { mayContainPassword } from '@/lib/schemas/setup-file';
 import { serializeSetupFile } from '@/lib/schemas/setup-file-codec';
+import { groupCamerasByPanelId } from '@/lib/services/camera/camera-query.service';
 import { getPanel, listPanels } from '@/lib/services/panel/panel-query.service';
 import { getProfile, listProfiles } from '@/lib/services/profile/profile-query.service';
 import { authenticateIfAnyPanelIsControlOnly } from '@/lib/services/security/access.service';
 import { listPasswords } from '@/lib/services/security/password.service';
 import { findContactIdConfig, listAlertNumbersWithDeleted, listRfidCards, listSchedulesWithDeleted } from '@/lib/services/setup/setup-query.service';
 import { listZones } from '@/lib/services/setup/zone-query.service';
-import { groupCamerasByPanelId } from './camera-grouping.service';
 
 const ISO_DATE_PATTERN = 'YYYY-MM-DD';
 

@@ -8,6 +8,7 @@ import dayjs from 'dayjs';
 import { createId } from '@/lib/database/create-id';
 import { UserFacingError } from '@/lib/errors';
 import { readSetupFile } from '@/lib/schemas/setup-file-codec';
+import { groupCamerasByPanelId } from '@/lib/services/camera/camera-query.service';
 import { deleteSnapshotFiles } from '@/lib/services/camera/camera-snapshot.service';
 import { listPanels } from '@/lib/services/panel/panel-query.service';
 import { insertPanel, updatePanelRow } from '@/lib/services/panel/panel.service';
@@ -15,7 +16,6 @@ import { authenticateIfAppLockOrControlOnly } from '@/lib/services/security/acce
 import { listPasswords } from '@/lib/services/security/password.service';
 import { commitWithSecrets, getCameraCredentialsKey } from '@/lib/services/security/secret.service';
 import { updatePreferences } from '@/lib/services/settings/preference.service';
-import { groupCamerasByPanelId } from './camera-grouping.service';
 import { applyCameraDiff, diffCameras, insertCameras } from './camera-import.service';
 import { importProfiles } from './profile-import.service';
 import { replaceSetupRecords } from './setup-replacement.service';
@@ -26,7 +26,7 @@ export type PanelMatch = {
   storedPanel: Panel | null;
 };
 
-export type ImportRequest = {
+type ImportRequest = {
   setup: SetupFile;
   /** A panel that matches a stored one is skipped unless its SIM number is listed here. */
   replacedSimNumbers: string[];

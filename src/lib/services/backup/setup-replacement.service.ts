@@ -15,7 +15,7 @@ import { listAlertNumbersWithDeleted } from '@/lib/services/setup/setup-query.se
 import { trackSetupChanges } from '@/lib/services/setup/sync-state.service';
 import { WIRED_ZONE_CODES, ZONE_CODES } from '@/types/zone';
 
-export type SetupValues = {
+type SetupValues = {
   /** Only the zones that are set up. */
   zones: ZoneValues[];
   rfidCards: RfidCardValues[];

@@ -17,7 +17,7 @@ import { cancelDraft, findDraft } from './command-state.service';
 
 type DraftValues = Pick<typeof commands.$inferInsert, 'panelId' | 'action' | 'target' | 'subjects' | 'oneKeyMode' | 'text'>;
 
-export type ControlRequest = {
+type ControlRequest = {
   panelId: string;
   action: ControlAction;
   /** Defaults to the panel's mode. "Send again" passes the mode of the original command. */

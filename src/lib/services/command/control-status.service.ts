@@ -11,7 +11,7 @@ import { findOutstandingCommand, listCommands } from './command-query.service';
 
 const STALE_AFTER_MS = 12 * 60 * 60 * 1000;
 
-export type StaleReason = 'age' | 'schedule';
+type StaleReason = 'age' | 'schedule';
 
 export type ControlStatus = {
   armState: ArmState;

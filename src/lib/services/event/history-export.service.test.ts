@@ -2,7 +2,6 @@ import { START_TIME } from '@@/tests/support/clock';
 import { createPanelFixture } from '@@/tests/support/panel-fixture';
 import { changeLanguage } from 'i18next';
 import { parse } from 'papaparse';
-import { recordEvent } from './event.service';
 import { exportHistory } from './history-export.service';
 
 let fixture;
@@ -10,10 +9,6 @@ let fixture;
 beforeEach(async () => {
   fixture = await createPanelFixture();
 });
-
-function addEvent(rawText: string, values = {}) {
-  recordEvent(fixture.database, { panelId: fixture.panelId, type: 'other', source: 'paste', rawText, at: START_TIME, ...values });
-}
 
 async function exportFile(query = {}) {
   const { dependencies, panelId } = fixture;
@@ -41,7 +36,7 @@ describe('exportHistory', () => {
   });
 
   it('writes the fields of an event', async () => {
-    addEvent('Alarm W3', { type: 'alarm', zoneCode: 'W3', sensorName: 'Küche' });
+    fixture.addEvent('Alarm W3', { type: 'alarm', zoneCode: 'W3', sensorName: 'Küche' });
 
     expect(await exportRows()).toMatchObject([{
       'Time': '2027-01-04 08:14:00',
@@ -55,7 +50,7 @@ describe('exportHistory', () => {
   });
 
   it('writes a time and an offset that identify the instant', async () => {
-    addEvent('Hello');
+    fixture.addEvent('Hello');
     const [row] = await exportRows();
 
     expect(Date.parse(row.Time.replace(' ', 'T') + row['Time zone'].replace('UTC', ''))).toBe(START_TIME);
@@ -69,26 +64,26 @@ describe('exportHistory', () => {
   });
 
   it('keeps quotes, delimiters and line breaks in one cell', async () => {
-    addEvent('Zone "3", open;\nBattery 15%');
+    fixture.addEvent('Zone "3", open;\nBattery 15%');
 
     expect(await exportRows()).toMatchObject([{ 'Original text': 'Zone "3", open;\nBattery 15%' }]);
   });
 
   it.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)', '\t=1+1', '\r=1+1', '  =1+1', '\n=1+1', '=1+1\nAlarm'])('escapes the formula %j', async (text) => {
-    addEvent(text);
+    fixture.addEvent(text);
 
     expect(await exportRows()).toMatchObject([{ 'Original text': `'${text}` }]);
   });
 
   it('escapes a formula in a sensor name', async () => {
-    addEvent('W2 open', { type: 'door', doorState: 'open', zoneCode: 'W2', sensorName: '=1+1' });
+    fixture.addEvent('W2 open', { type: 'door', doorState: 'open', zoneCode: 'W2', sensorName: '=1+1' });
 
     expect(await exportRows()).toMatchObject([{ 'Event': '\'=1+1 opened', 'Sensor or card': '\'=1+1' }]);
   });
 
   it('writes every matching event of a history that spans several batches', async () => {
     for (let eventIndex = 0; eventIndex < 900; eventIndex += 1) {
-      addEvent(eventIndex % 2 === 0 ? 'Even' : 'Odd');
+      fixture.addEvent(eventIndex % 2 === 0 ? 'Even' : 'Odd');
     }
 
     expect(await exportRows({ searchText: 'odd' })).toHaveLength(450);

@@ -1,7 +1,6 @@
 import { MINUTE_MS, START_TIME } from '@@/tests/support/clock';
 import { createPanelFixture } from '@@/tests/support/panel-fixture';
 import { addTestPanel } from '@@/tests/support/test-dependencies';
-import { recordEvent } from './event.service';
 import { readHistoryPage } from './history.service';
 
 let fixture;
@@ -10,13 +9,9 @@ beforeEach(async () => {
   fixture = await createPanelFixture();
 });
 
-function addEvent(rawText: string, values = {}) {
-  recordEvent(fixture.database, { panelId: fixture.panelId, type: 'other', source: 'paste', rawText, at: START_TIME, ...values });
-}
-
 function addNumberedEvents(eventCount: number) {
   for (let eventNumber = 1; eventNumber <= eventCount; eventNumber += 1) {
-    addEvent(`Report ${eventNumber}`);
+    fixture.addEvent(`Report ${eventNumber}`);
   }
 }
 
@@ -32,8 +27,8 @@ async function readTexts(query = {}, options = {}) {
 
 describe('paging', () => {
   it('orders events by their time, not by when they were added', async () => {
-    addEvent('Newer');
-    addEvent('Older', { at: START_TIME - MINUTE_MS });
+    fixture.addEvent('Newer');
+    fixture.addEvent('Older', { at: START_TIME - MINUTE_MS });
 
     expect(await readTexts()).toEqual(['Newer', 'Older']);
   });
@@ -48,7 +43,7 @@ describe('paging', () => {
   it('repeats no entry when an event is added between two pages', async () => {
     addNumberedEvents(26);
     const { nextCursor } = await readPage();
-    addEvent('Added later');
+    fixture.addEvent('Added later');
 
     expect(await readTexts({}, { cursor: nextCursor })).toEqual(['Report 1']);
   });
@@ -75,16 +70,16 @@ describe('filters', () => {
     [{ zoneCode: 'W1' }, ['Door W1', 'Alarm W1']],
     [{ type: 'alarm', zoneCode: 'W1' }, ['Alarm W1']],
   ])('applies %j', async (filter, expectedTexts) => {
-    addEvent('Alarm W1', { type: 'alarm', zoneCode: 'W1' });
-    addEvent('Alarm W2', { type: 'alarm', zoneCode: 'W2' });
-    addEvent('Door W1', { type: 'door', zoneCode: 'W1' });
+    fixture.addEvent('Alarm W1', { type: 'alarm', zoneCode: 'W1' });
+    fixture.addEvent('Alarm W2', { type: 'alarm', zoneCode: 'W2' });
+    fixture.addEvent('Door W1', { type: 'door', zoneCode: 'W1' });
 
     expect(await readTexts(filter)).toEqual(expectedTexts);
   });
 
   it('omits the events of another panel', async () => {
     const shop = await addTestPanel(fixture.dependencies, { name: 'Shop', simNumber: '+447700900999' });
-    addEvent('From the shop', { panelId: shop.id });
+    fixture.addEvent('From the shop', { panelId: shop.id });
 
     expect(await readTexts()).toEqual([]);
   });
@@ -103,20 +98,20 @@ describe('search', () => {
     ['\'; "', 'It\'; "s'],
     ['.*', 'Code .*'],
   ])('finds only the text that contains %j', async (searchText, text) => {
-    addEvent(text);
-    addEvent('Unrelated');
+    fixture.addEvent(text);
+    fixture.addEvent('Unrelated');
 
     expect(await readTexts({ searchText })).toEqual([text]);
   });
 
   it('finds the sensor name', async () => {
-    addEvent('Alarm W3', { type: 'alarm', zoneCode: 'W3', sensorName: 'Kitchen PIR' });
+    fixture.addEvent('Alarm W3', { type: 'alarm', zoneCode: 'W3', sensorName: 'Kitchen PIR' });
 
     expect(await readTexts({ searchText: 'kitchen' })).toEqual(['Alarm W3']);
   });
 
   it('finds the title of the row', async () => {
-    addEvent('AC fail', { type: 'powerFail' });
+    fixture.addEvent('AC fail', { type: 'powerFail' });
 
     expect(await readTexts({ searchText: 'mains' })).toEqual(['AC fail']);
   });
@@ -129,7 +124,7 @@ describe('search', () => {
   });
 
   it('finds a match that is many batches old', async () => {
-    addEvent('Oldest');
+    fixture.addEvent('Oldest');
     addNumberedEvents(600);
 
     expect(await readTexts({ searchText: 'oldest' })).toEqual(['Oldest']);
@@ -137,14 +132,14 @@ describe('search', () => {
 
   it('skips no match when a page ends inside a batch', async () => {
     addNumberedEvents(27);
-    addEvent('Unrelated');
+    fixture.addEvent('Unrelated');
     const { nextCursor } = await readPage({ searchText: 'report' });
 
     expect(await readTexts({ searchText: 'report' }, { cursor: nextCursor })).toEqual(['Report 2', 'Report 1']);
   });
 
   it('stops after the current batch when it is aborted', async () => {
-    addEvent('Oldest');
+    fixture.addEvent('Oldest');
     addNumberedEvents(30);
     const controller = new AbortController();
     const texts = readTexts({ searchText: 'oldest' }, { signal: controller.signal });

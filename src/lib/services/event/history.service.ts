@@ -14,7 +14,7 @@ export type HistoryQuery = HistoryFilter & {
   searchText: string;
 };
 
-export type HistoryPage = {
+type HistoryPage = {
   entries: HistoryEntry[];
   /** Null on the last page. */
   nextCursor: HistoryCursor | null;

@@ -10,11 +10,11 @@ import { UserFacingError } from '@/lib/errors';
 import { getProfileName } from '@/lib/i18n/describe-profile';
 import { isBuiltInProfile } from '@/lib/protocol/built-in-profiles';
 import { hasLiteralPassword } from '@/lib/protocol/redaction';
-import { COMMAND_ACTIONS } from '@/lib/protocol/template-validation';
-import { MAX_PROFILE_NAME_LENGTH, profileDetailsSchema } from '@/lib/schemas/profile';
+import { formatCopyName, profileDetailsSchema } from '@/lib/schemas/profile';
 import { assertSetupIsAllowed, authenticateIfAppLockIsEnabled } from '@/lib/services/security/access.service';
 import { listPasswords } from '@/lib/services/security/password.service';
 import { markRecordsUnsentAfterProfileChange } from '@/lib/services/setup/sync-state.service';
+import { COMMAND_ACTIONS } from '@/types/command';
 import { getProfile, listPanelsUsingProfile, listProfiles } from './profile-query.service';
 
 export type ProfileRequest = {
@@ -43,8 +43,7 @@ export async function authorizeProfileChange(dependencies: AppDependencies, { pa
 export function createCopyName(database: Database, profile: CommandProfile): string {
   const usedNames = new Set(listProfiles(database).map(({ name }) => name));
   for (let copyNumber = 1; ; copyNumber += 1) {
-    const suffix = ` (${t('profiles.copySuffix', { count: copyNumber })})`;
-    const name = getProfileName(profile, t).slice(0, MAX_PROFILE_NAME_LENGTH - suffix.length) + suffix;
+    const name = formatCopyName(getProfileName(profile, t), t('profiles.copySuffix', { count: copyNumber }));
     if (!usedNames.has(name)) {
       return name;
     }

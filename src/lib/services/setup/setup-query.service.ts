@@ -12,7 +12,7 @@ import { ALERT_NUMBER_KINDS } from '@/types/setup';
 import { listZones } from './zone-query.service';
 
 /** `syncStatus` is that of the schedule: the panel may not know a timer that is not confirmed. */
-export type TimerAction = ScheduleBoundary & { syncStatus: SyncStatus };
+type TimerAction = ScheduleBoundary & { syncStatus: SyncStatus };
 
 export function listRfidCards(database: Database, panelId: string): RfidCard[] {
   return database.select().from(rfidCards).where(eq(rfidCards.panelId, panelId)).orderBy(rfidCards.slot).all();

@@ -11,6 +11,7 @@ import { isSetupCommand } from '@/lib/protocol/reply-matching';
 import { buildSetupMessages, insertPassword } from '@/lib/protocol/setup-messages';
 import { getRecordSubject, needsSending } from '@/lib/protocol/setup-record';
 import { findBlockReason } from '@/lib/protocol/setup-text';
+import { LONGEST_PASSWORD } from '@/lib/protocol/sms-length';
 import { countSentParts, UNSENT_STATE } from '@/lib/protocol/sync-attempt';
 import { listOpenCommands, transitionCommand } from '@/lib/services/command/command-state.service';
 import { insertDraft, openComposer } from '@/lib/services/command/command.service';
@@ -22,9 +23,6 @@ import { getPanelPasswordKey } from '@/lib/services/security/secret.service';
 import { listSetupRecords } from './setup-query.service';
 import { attachDraft } from './sync-attempt.service';
 import { editSetup, updateSyncState } from './sync-state.service';
-
-/** Planning assumes the longest password while the real one cannot be read. Sending asks for it or reports the error. */
-const LONGEST_PASSWORD = '000000';
 
 export type SyncScope = {
   panelId: string;
@@ -60,6 +58,7 @@ function buildSyncPlan(database: Database, scope: SyncScope, password: string): 
 
 /** Lists what is left to send. The plan is derived from the records, so it survives a restart. */
 export async function planSync({ database, secretStore }: AppDependencies, scope: SyncScope): Promise<SyncPlan> {
+  // Planning works without the password. Sending asks for it or reports the error.
   const password = await secretStore.getSecret(getPanelPasswordKey(scope.panelId)).catch(() => null);
   return buildSyncPlan(database, scope, password ?? LONGEST_PASSWORD);
 }
