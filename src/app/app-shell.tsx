@@ -3,7 +3,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { useThemeColor } from '@/components/ui';
+import { ContentBehindSheets, useThemeColor } from '@/components/ui';
 import { AlarmListener } from '@/features/alarm-response/alarm-listener';
 import { IncomingTextListener } from '@/features/incoming-messages/incoming-text-listener';
 import { ActivePanelContext } from '@/hooks/use-active-panel';
@@ -25,7 +25,9 @@ export function AppShell(): ReactNode {
     <ActivePanelContext value={activePanel}>
       <NavigationContainer theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }} onReady={() => setIsNavigatorReady(true)}>
         <BottomSheetModalProvider>
-          <RootNavigator />
+          <ContentBehindSheets>
+            <RootNavigator />
+          </ContentBehindSheets>
           <SharedSheets />
         </BottomSheetModalProvider>
         <AppearanceSync />

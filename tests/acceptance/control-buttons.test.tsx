@@ -56,6 +56,18 @@ describe('the One-Key button', () => {
   });
 });
 
+describe('a profile without a Home Arm template', () => {
+  beforeEach(async () => launchApp((await createPanelFixture({ profileId: 'king-pigeon-k2' })).dependencies));
+
+  it('disables the button', () => {
+    expect(screen.getByRole('button', { name: 'Home Arm' })).toBeDisabled();
+  });
+
+  it('shows the reason', () => {
+    expect(screen.getByText('A dimmed button has no text in this panel’s command profile.')).toBeOnTheScreen();
+  });
+});
+
 describe('the notice about an unchecked profile', () => {
   it('leads to the command profiles', async () => {
     await pressButton('Show the commands');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, launchApp, pressButton } from '../support/app-driver';
+import { fillField, launchApp, openTab, pressButton } from '../support/app-driver';
 import { createPanelFixture } from '../support/panel-fixture';
 import { dumpDatabase, failWrites } from '../support/test-dependencies';
 
@@ -56,6 +56,35 @@ async function openFault() {
   await pressButton('Mains power off');
 }
 
+async function openPasswordSheet() {
+  fixture.dependencies.secretStore.secrets.clear();
+  await openControl();
+  await pressButton('Away Arm');
+  await fillField('Panel password', '5678');
+}
+
+async function openEventDeletionSheet() {
+  await fixture.pasteText('System armed');
+  await openControl();
+  await openTab('Events');
+  await pressButton('Armed away');
+  await pressButton('Delete event');
+}
+
+async function fillAddress() {
+  await openControl();
+  await openTab('Settings');
+  await pressButton('Address and keyholder');
+  await fillField('Address', '12 Shore Road');
+}
+
+async function openTopUpSheet() {
+  await openControl();
+  await openTab('Settings');
+  await pressButton('SIM status');
+  await pressButton('Top-up reminder');
+}
+
 describe.each([
   { buttonName: 'Save panel', cause: 'secure storage rejects', openScreen: fillNewPanel, injectFailure: rejectAdapter('secretStore', 'setSecret') },
   { buttonName: 'Save panel', cause: 'the last write fails', openScreen: fillNewPanel, injectFailure: failTable('UPDATE', 'preferences') },
@@ -67,6 +96,10 @@ describe.each([
   { buttonName: 'Paste reply', cause: 'the clipboard cannot be cleared', openScreen: copyReply, injectFailure: rejectAdapter('clipboard', 'writeText') },
   { buttonName: 'Paste reply', cause: 'the last write fails', openScreen: copyReply, injectFailure: failTable('UPDATE', 'commands') },
   { buttonName: 'Mark as fixed', cause: 'the event cannot be written', openScreen: openFault, injectFailure: failTable('INSERT', 'events') },
+  { buttonName: 'Save password', cause: 'secure storage rejects', openScreen: openPasswordSheet, injectFailure: rejectAdapter('secretStore', 'setSecret') },
+  { buttonName: 'Delete', retryButtonName: 'Delete event', cause: 'the event cannot be deleted', openScreen: openEventDeletionSheet, injectFailure: failTable('DELETE', 'events') },
+  { buttonName: 'Save details', cause: 'the address cannot be written', openScreen: fillAddress, injectFailure: failTable('UPDATE', 'panels') },
+  { buttonName: 'Save', cause: 'the top-up date cannot be written', openScreen: openTopUpSheet, injectFailure: failTable('UPDATE', 'panels') },
 ])('$buttonName when $cause', ({ buttonName, retryButtonName = buttonName, openScreen, injectFailure }) => {
   let initialData;
 

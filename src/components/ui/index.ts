@@ -16,6 +16,7 @@ export * from './option-sheet';
 export * from './section';
 export * from './select-field';
 export * from './sheet';
+export { ContentBehindSheets } from './sheet-modality';
 export * from './show-notice';
 export * from './switch-row';
 export * from './text';

@@ -1,12 +1,13 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announceMessage } from './announce-message';
 import { IconButton } from './icon-button';
+import { SheetContainer } from './sheet-modality';
 import { Text } from './text';
 
 type SheetProps = {
@@ -18,13 +19,6 @@ type SheetProps = {
   /** While true, a swipe or a tap on the backdrop does not close the sheet. */
   hasUnsavedInput?: boolean;
 };
-
-const styles = StyleSheet.create({ container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' } });
-
-/** `aria-modal` hides the siblings of its view from VoiceOver, so it belongs on the outermost one. */
-function ModalContainer({ children }: PropsWithChildren): ReactNode {
-  return <View aria-modal collapsable={false} style={styles.container}>{children}</View>;
-}
 
 // The library's background and handle are focusable, and their labels are not translated.
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -87,7 +81,7 @@ export function Sheet({ title, description, children, onClose, hasUnsavedInput =
       topInset={insets.top + 12}
       keyboardBlurBehavior="restore"
       enablePanDownToClose={closesByGesture}
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       backdropComponent={closesByGesture ? ClosingBackdrop : StaticBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

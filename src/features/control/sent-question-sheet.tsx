@@ -3,6 +3,7 @@ import type { Command } from '@/lib/database/schema';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PasteButton } from '@/components/base/paste-button';
+import { SyncProgress } from '@/components/base/setup/sync-progress';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useIsComposerOpen } from '@/hooks/use-composer-mutation';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
@@ -22,6 +23,7 @@ function SentQuestion({ draft }: { draft: Command }): ReactNode {
 
   return (
     <Sheet title={t('commands.question.title')} description={description}>
+      <SyncProgress />
       <View className="flex-row gap-3">
         <Button variant="secondary" className="flex-1" icon="close" label={t('commands.question.notSent')} onPress={() => answerNotSent()} />
         <Button variant="secondary" className="flex-1" icon="check" label={t('commands.question.sent')} onPress={() => answerSent()} />

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import type { PanelInput } from '@/lib/schemas/panel';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '@/components/base/delete-button';
 import { StackHeader } from '@/components/layout/stack-header';
-import { Button } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { editedPanelSchema } from '@/lib/schemas/panel';
 import { deletePanel, updatePanel } from '@/lib/services/panel/panel.service';
-import { requestConfirmation } from '@/stores/confirmation-store';
 import { PanelForm } from './components/panel-form';
 
 export function EditPanelScreen(): ReactNode {
@@ -23,18 +22,6 @@ export function EditPanelScreen(): ReactNode {
     navigation.navigate('Tabs', { screen: 'Control' }, { pop: true });
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('panels.deletion.title', { name }),
-      description: t('panels.deletion.description'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate(panelId);
-    }
-  }
-
   return (
     <PanelForm
       header={<StackHeader title={t('panels.editTitle')} subtitle={name} />}
@@ -43,13 +30,13 @@ export function EditPanelScreen(): ReactNode {
       passwordHint={t('panels.keepPasswordHint')}
       onSubmit={submitPanel}
     >
-      <Button
-        variant="danger"
-        icon="trash-can-outline"
+      <DeleteButton
         className="mt-3"
         label={t('panels.deletion.button')}
+        question={t('panels.deletion.title', { name })}
+        consequence={t('panels.deletion.description')}
         disabled={deletion.isPending}
-        onPress={() => void confirmDeletion()}
+        onConfirm={() => deletion.mutate(panelId)}
       />
     </PanelForm>
   );

@@ -5,17 +5,15 @@ import { View } from 'react-native';
 import { ActionTile } from '@/components/base/action-tile';
 import { ARM_STATE_ICONS } from '@/components/base/arm-state-icons';
 import { useActivePanel } from '@/hooks/use-active-panel';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useCameras } from '@/hooks/use-cameras';
 import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { useSendCommand } from '@/hooks/use-send-command';
-import { listCameras } from '@/lib/services/camera/camera-query.service';
 import { callPanel, dialNumber } from '@/lib/services/panel/call.service';
 
 function CameraTile(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const panel = useActivePanel();
-  const [firstCamera, secondCamera] = useDatabaseQuery(['cameras', panel.id], database => listCameras(database, panel.id));
+  const [firstCamera, secondCamera] = useCameras();
 
   function openCamera(): void {
     if (firstCamera && !secondCamera) {

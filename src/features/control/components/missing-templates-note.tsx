@@ -8,7 +8,6 @@ import { CONTROL_ACTIONS } from '@/types/command';
 export function MissingTemplatesNote(): ReactNode {
   const { t } = useTranslation();
   const { hasTemplate } = useSendCommand();
-  const actionNames = CONTROL_ACTIONS.filter(action => !hasTemplate(action)).map(action => t(`commands.actions.${action}`));
 
-  return actionNames.length > 0 && <FieldMessage hint={t('control.missingTemplates', { actions: actionNames.join(', ') })} />;
+  return !CONTROL_ACTIONS.every(hasTemplate) && <FieldMessage hint={t('control.missingTemplates')} />;
 }

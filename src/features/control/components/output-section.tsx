@@ -29,7 +29,7 @@ function OutputRow({ output }: { output: Output }): ReactNode {
         key={position}
         variant="secondary"
         size="compact"
-        label={t(`control.outputButtons.${position}`)}
+        label={t(`common.${position}`)}
         accessibilityLabel={t(`commands.actions.${action}`)}
         disabled={!canSend(action)}
         onPress={() => void sendCommand(action)}

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import type { PanelEvent } from '@/lib/database/schema';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '@/components/base/delete-button';
 import { Button, Sheet, showNotice } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { getEventTitle } from '@/lib/i18n/describe-event';
 import { deleteEvent, findEvent } from '@/lib/services/event/event.service';
-import { requestConfirmation } from '@/stores/confirmation-store';
 import { EventDetails } from './event-details';
 import { TimeCorrectionForm } from './time-correction-form';
 
@@ -31,18 +30,6 @@ export function EventDetailSheet({ eventId, onClose }: { eventId: string; onClos
     navigation.navigate('TeachPhrase', { eventId });
   }
 
-  async function confirmDeletion(selectedEvent: PanelEvent): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('events.deletion.title'),
-      description: t('events.deletion.description'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate(selectedEvent);
-    }
-  }
-
   if (!event) {
     return null;
   }
@@ -56,8 +43,15 @@ export function EventDetailSheet({ eventId, onClose }: { eventId: string; onClos
             <>
               <EventDetails event={event} />
               {isFromPanel && !controlOnly && <Button variant="secondary" icon="translate" label={t('events.teachPhrase')} onPress={openTeachPhrase} />}
-              {isFromPanel && <Button variant="secondary" icon="clock-edit-outline" label={t('events.timeCorrection.button')} onPress={() => setIsCorrectingTime(true)} />}
-              <Button variant="danger" icon="trash-can-outline" label={t('events.deletion.button')} onPress={() => void confirmDeletion(event)} />
+              {isFromPanel && (
+                <Button variant="secondary" icon="clock-edit-outline" label={t('events.timeCorrection.button')} onPress={() => setIsCorrectingTime(true)} />
+              )}
+              <DeleteButton
+                label={t('events.deletion.button')}
+                question={t('events.deletion.title')}
+                consequence={t('events.deletion.description')}
+                onConfirm={() => deletion.mutate(event)}
+              />
             </>
           )}
     </Sheet>
