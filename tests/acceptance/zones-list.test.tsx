@@ -78,5 +78,5 @@ it('names the zones that cannot be sent in one notice', async () => {
   fixture.setTemplates({ zoneSet: '{pwd}-{zone}-{name}' });
   await launchZones();
 
-  expect(screen.getByText('W1 · Hall-1, W2 · Hall-2')).toBeOnTheScreen();
+  expect(screen.getByText('W1, W2')).toBeOnTheScreen();
 });

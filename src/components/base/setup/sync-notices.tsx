@@ -63,7 +63,7 @@ function BlockedChangeNotices({ plan }: { plan: SyncPlan }): ReactNode {
       icon="message-off-outline"
       tone="warning"
       title={t('sync.unsendable')}
-      subtitle={changes.map(change => describeRecord(change.record)).join(', ')}
+      subtitle={changes.map(({ record }) => record.action === 'zoneSet' ? record.code : describeRecord(record)).join(', ')}
     >
       <Text variant="caption" color="muted">{t(`sync.errors.${reason}`)}</Text>
     </NoticeCard>
