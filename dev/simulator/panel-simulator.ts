@@ -3,14 +3,14 @@ import type { KnownArmState, Output } from '@/types/panel';
 import { OUTPUTS } from '@/types/panel';
 import { applySetupLines, createSetupMemory } from './setup-memory';
 
-export type SimulatorState = {
+type SimulatorState = {
   armState: KnownArmState;
   outputs: Record<Output, boolean>;
   setup: SetupMemory;
 };
 
 /** A panel that speaks the default profile. It shares no code with the app's templates or parser. */
-export type PanelSimulator = {
+type PanelSimulator = {
   state: SimulatorState;
   /** Applies an SMS and returns the panel's reply. */
   receiveSms: (text: string) => string;
