@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import nativeTexts from './src/translations/en/native.json';
+import nativeTexts from './src/translations/native/en.json';
 
 const IDENTIFIER = 'app.nightlatch.mobile';
 const LANGUAGES = ['en', 'es', 'fr', 'de'];
@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: Object.fromEntries(LANGUAGES.map(language => [language, `./src/translations/${language}/native.json`])),
+  locales: Object.fromEntries(LANGUAGES.map(language => [language, `./src/translations/native/${language}.json`])),
   ios: {
     bundleIdentifier: IDENTIFIER,
     supportsTablet: true,

@@ -66,7 +66,7 @@ export default antfu(
   },
   {
     // French punctuation takes no-break spaces.
-    files: ['src/translations/fr/**'],
+    files: ['src/translations/**'],
     rules: { 'no-irregular-whitespace': 'off' },
   },
   {

@@ -3,7 +3,7 @@ import type { CameraCapabilities } from '@/types/camera-capabilities';
 import { Buffer } from 'node:buffer';
 import { ReadableStream } from 'node:stream/web';
 
-export type FakeHost = {
+type FakeHost = {
   /** The handler of each open port. */
   ports: Record<number, RequestHandler>;
   /** Ports that a firewall drops. Every other closed port refuses the connection. */
@@ -11,7 +11,7 @@ export type FakeHost = {
   latencyMs?: number;
 };
 
-export type FakeNetwork = Pick<CameraCapabilities, 'fetch'> & {
+type FakeNetwork = Pick<CameraCapabilities, 'fetch'> & {
   /** Every request, answered or not, oldest first. */
   requests: CameraRequest[];
 };

@@ -2,7 +2,7 @@ import type { Unsubscribe } from '@/types/capabilities';
 
 type Handler = (value: string) => void;
 
-export type BufferedEmitter = {
+type BufferedEmitter = {
   emit: Handler;
   subscribe: (handler: Handler) => Unsubscribe;
 };

@@ -9,7 +9,7 @@ export type FakePlayerState = CameraPlayerHandle & {
   props: CameraPlayerProps | null;
 };
 
-export type FakeCameraPlayer = {
+type FakeCameraPlayer = {
   CameraPlayer: (props: CameraPlayerProps) => null;
   playerState: FakePlayerState;
 };

@@ -28,7 +28,7 @@ import { createFakeShareReceiver } from './fake-share-receiver';
 import { createFakeSmsComposer } from './fake-sms-composer';
 import { createFakeSnapshotStore } from './fake-snapshot-store';
 
-export type FakeCapabilities = Capabilities & {
+type FakeCapabilities = Capabilities & {
   smsComposer: FakeSmsComposer;
   dialer: FakeDialer;
   secretStore: FakeSecretStore;

@@ -1,5 +1,5 @@
 import type { IconName, Tone } from '@/components/ui';
-import type { en } from '@/translations/en';
+import type en from '@/translations/en.json';
 
 export type SettingsLink = {
   /** Also the key of the row's title in `settings.links`. */

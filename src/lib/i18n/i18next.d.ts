@@ -1,4 +1,4 @@
-import type { en } from '@/translations/en';
+import type en from '@/translations/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

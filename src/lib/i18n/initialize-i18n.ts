@@ -1,10 +1,10 @@
 import type { i18n } from 'i18next';
 import type { Language } from '@/types/preferences';
 import i18next from 'i18next';
-import { de } from '@/translations/de';
-import { en } from '@/translations/en';
-import { es } from '@/translations/es';
-import { fr } from '@/translations/fr';
+import de from '@/translations/de.json';
+import en from '@/translations/en.json';
+import es from '@/translations/es.json';
+import fr from '@/translations/fr.json';
 import { applyLanguage, FALLBACK_LANGUAGE } from './language';
 // i18next selects plural forms with Intl.PluralRules, which Hermes lacks.
 import 'intl-pluralrules';

@@ -5,13 +5,13 @@ import { Badge, NoticeCard } from '@/components/ui';
 import { useActivePanel } from '@/hooks/use-active-panel';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { getNextTimerAction } from '@/lib/services/setup/setup-query.service';
+import { findNextTimerAction } from '@/lib/services/setup/setup-query.service';
 
 export function NextTimerCard(): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useTimeFormat();
   const panel = useActivePanel();
-  const timerAction = useDatabaseQuery(['next-timer-action', panel.id], database => getNextTimerAction(database, panel.id));
+  const timerAction = useDatabaseQuery(['next-timer-action', panel.id], database => findNextTimerAction(database, panel.id));
 
   if (!timerAction) {
     return null;

@@ -15,6 +15,10 @@ export function listCommands(database: Database, commandIds: string[]): Command[
   return database.select().from(commands).where(inArray(commands.id, [...new Set(commandIds)])).all();
 }
 
+export function findCommand(database: Database, commandId: string): Command | null {
+  return database.select().from(commands).where(eq(commands.id, commandId)).get() ?? null;
+}
+
 /** Returns the commands for `target` that may have reached the panel, newest first. */
 export function listNewestCommands(database: Database, { panelId, target, limit }: CommandFilter): Command[] {
   return database

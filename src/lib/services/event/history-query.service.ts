@@ -58,7 +58,3 @@ function listCommandEntries(database: Database, { panelId }: HistoryFilter, { cu
 export function listHistoryEntries(database: Database, filter: HistoryFilter, range: HistoryRange): HistoryEntry[] {
   return filter.kind === 'event' ? listEventEntries(database, filter, range) : listCommandEntries(database, filter, range);
 }
-
-export function findCommand(database: Database, commandId: string): Command | null {
-  return database.select().from(commands).where(eq(commands.id, commandId)).get() ?? null;
-}

@@ -2,7 +2,7 @@ import { createSyncFixture } from '@@/tests/support/sync-fixture';
 import { CancellationError } from '@/lib/errors';
 import { updatePreferences } from '@/lib/services/settings/preference.service';
 import { deleteSchedule } from './schedule.service';
-import { getNextTimerAction, listSchedules } from './setup-query.service';
+import { findNextTimerAction, listSchedules } from './setup-query.service';
 
 let fixture;
 
@@ -47,6 +47,6 @@ it('finds the next timer action among the enabled schedules', async () => {
   await fixture.saveSchedule({ days: 1, enabled: false });
   await fixture.saveSchedule({ days: 2, armTime: '22:00', disarmTime: '06:00', mode: 'home' });
 
-  expect(getNextTimerAction(fixture.database, fixture.panelId))
+  expect(findNextTimerAction(fixture.database, fixture.panelId))
     .toEqual({ at: new Date(2027, 0, 5, 22).getTime(), armState: 'home', syncStatus: 'unsent' });
 });

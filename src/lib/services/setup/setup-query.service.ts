@@ -66,7 +66,7 @@ export function listUnclearedSlots(database: Database, panelId: string): SlotRec
   return listSetupRecords(database, panelId, ['schedSet', 'numbersSet']).filter(isSlotRecord).filter(needsClearing);
 }
 
-export function getNextTimerAction(database: Database, panelId: string): TimerAction | null {
+export function findNextTimerAction(database: Database, panelId: string): TimerAction | null {
   const timerActions = listSchedules(database, panelId).filter(schedule => schedule.enabled).flatMap((schedule) => {
     const boundary = findNextScheduleBoundary([schedule], Date.now());
     return boundary ? [{ ...boundary, syncStatus: schedule.syncStatus }] : [];
