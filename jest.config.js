@@ -17,6 +17,8 @@ function createPlatformProject(platform, testMatch) {
 module.exports = {
   // The first render of the whole app includes compiling it when the cache is cold.
   testTimeout: 120_000,
+  // A worker retains memory from each suite that renders the app.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
