@@ -3,9 +3,10 @@ import * as z from 'zod/v3';
 import { ALERT_NUMBER_KINDS, ALERT_NUMBER_POSITIONS } from '@/types/setup';
 import { toMessage } from './message-key';
 import { normalizePhoneNumber, phoneNumberSchema } from './phone-number';
+import { createEnumSchema } from './primitives';
 
 export const alertNumberSchema = z.object({
-  kind: z.enum(ALERT_NUMBER_KINDS),
+  kind: createEnumSchema(ALERT_NUMBER_KINDS),
   position: z.number(),
   number: phoneNumberSchema,
 }).refine(
@@ -27,7 +28,7 @@ export function isListFull(kind: AlertNumberKind, entries: ListedNumber[]): bool
   return entries.filter(entry => entry.kind === kind).length >= ALERT_NUMBER_POSITIONS[kind].length;
 }
 
-const formFieldsSchema = z.object({ number: phoneNumberSchema, kinds: z.array(z.enum(ALERT_NUMBER_KINDS)) });
+const formFieldsSchema = z.object({ number: phoneNumberSchema, kinds: z.array(createEnumSchema(ALERT_NUMBER_KINDS)) });
 
 /** Validates one number for the lists in `kinds`, none of which may have it among `otherEntries`. */
 export function createAlertNumberFormSchema(otherEntries: ListedNumber[]): z.ZodEffects<typeof formFieldsSchema> {

@@ -27,6 +27,14 @@ function listPaths(value): string[] {
   return entries.flatMap(([key, child]) => [key, ...listPaths(child).map(path => `${key}.${path}`)]);
 }
 
+it.each([
+  ['panels.0.zones.0.sensorType', ' PIR ', 'pir'],
+  ['panels.0.zones.0.code', 'w1', 'W1'],
+  ['panels.0.schedules.0.mode', 'Away', 'away'],
+])('ignores case and outer spaces in %s', async (path, typedValue, cleanValue) => {
+  expect(await readSampleWithValue(path, typedValue)).toEqual(await readSampleWithValue(path, cleanValue));
+});
+
 describe('error location', () => {
   it('is given for any value that is rejected at any path', async () => {
     const paths = listPaths(JSON.parse(SAMPLE_SETUP_TEXT)).filter(path => !path.startsWith('format'));

@@ -11,6 +11,7 @@ import { exportedCameraSchema } from './camera';
 import { contactIdSchema } from './contact-id';
 import { toMessage } from './message-key';
 import { emergencyDetailsSchema, panelDetailsSchema } from './panel';
+import { createEnumSchema } from './primitives';
 import { profileSchema } from './profile';
 import { rfidCardSchema } from './rfid-card';
 import { scheduleSchema } from './schedule';
@@ -59,7 +60,7 @@ const clearableSlotSchema = z.object({ isDeleted: z.boolean().default(false) });
 
 const panelSetupSchema = z.object({
   ...panelDetailsSchema.shape,
-  oneKeyMode: z.enum(ONE_KEY_MODES),
+  oneKeyMode: createEnumSchema(ONE_KEY_MODES),
   controlOnly: z.boolean(),
   ...emergencyDetailsSchema.shape,
   simTopUpDate: z.string().date(toMessage('backup.errors.date')).nullable(),
