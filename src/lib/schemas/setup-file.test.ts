@@ -82,7 +82,7 @@ describe('error reason', () => {
   });
 
   it('lists the allowed values', async () => {
-    expect(await readErrorMessage('panels.0.schedules.0.mode', 'Away')).toMatch(/ Allowed values: "away", "home"\.$/);
+    expect(await readErrorMessage('panels.0.schedules.0.mode', 'night')).toMatch(/ Allowed values: "away", "home"\.$/);
   });
 
   it('names a wrong type', async () => {
