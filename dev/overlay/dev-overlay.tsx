@@ -14,13 +14,13 @@ const styles = StyleSheet.create({
   content: { gap: 12, padding: 16, paddingVertical: 56 },
 });
 
-function FakeComposer({ to, text, finish }: ComposerRequest): ReactNode {
+function FakeComposer({ to, text, closeComposer }: ComposerRequest): ReactNode {
   return (
     <>
       <Text variant="title">{`New message to ${to}`}</Text>
       <Card className="p-4"><Text>{text}</Text></Card>
-      <Button icon="send" label="Send SMS" onPress={() => finish(true)} />
-      <Button variant="secondary" label="Cancel SMS" onPress={() => finish(false)} />
+      <Button icon="send" label="Send SMS" onPress={() => closeComposer(true)} />
+      <Button variant="secondary" label="Cancel SMS" onPress={() => closeComposer(false)} />
     </>
   );
 }

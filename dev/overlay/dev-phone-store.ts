@@ -6,7 +6,7 @@ import { TEST_PANEL } from '../test-logins';
 export type ComposerRequest = {
   to: string;
   text: string;
-  finish: (isSent: boolean) => void;
+  closeComposer: (isSent: boolean) => void;
 };
 
 type DevPhoneState = {
@@ -38,13 +38,13 @@ export function addToInbox(text: string): void {
 export const overlaySmsComposer: SmsComposer = {
   isAvailable: async () => true,
   send: (to, text) => new Promise((resolve) => {
-    function finish(isSent: boolean): void {
+    function closeComposer(isSent: boolean): void {
       if (isSent) {
         addToInbox(simulator.receiveSms(text));
       }
       useDevPhoneStore.setState({ composerRequest: null, isOverlayOpen: isSent });
       resolve(isSent ? 'sent' : 'cancelled');
     }
-    useDevPhoneStore.setState({ composerRequest: { to, text, finish }, isOverlayOpen: true });
+    useDevPhoneStore.setState({ composerRequest: { to, text, closeComposer }, isOverlayOpen: true });
   }),
 };

@@ -4,7 +4,7 @@ import { useDependencies } from './use-dependencies';
 
 type SmsAvailability = {
   canSendSms: boolean;
-  retry: () => void;
+  recheckAvailability: () => void;
 };
 
 export function useSmsAvailability(): SmsAvailability {
@@ -12,10 +12,10 @@ export function useSmsAvailability(): SmsAvailability {
   const hasFailed = useComposerStore(state => state.hasFailed);
   const { data: isAvailable = true, isError, refetch } = useQuery({ queryKey: ['sms-availability'], queryFn: () => smsComposer.isAvailable() });
 
-  function retry(): void {
+  function recheckAvailability(): void {
     useComposerStore.setState({ hasFailed: false });
     void refetch();
   }
 
-  return { canSendSms: isAvailable && !isError && !hasFailed, retry };
+  return { canSendSms: isAvailable && !isError && !hasFailed, recheckAvailability };
 }

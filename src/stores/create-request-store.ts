@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type SheetRequest<Details> = Details & { answer: (isAccepted: boolean) => void };
+export type SheetRequest<Details> = Details & { resolveRequest: (isAccepted: boolean) => void };
 
 type RequestStore<Details> = {
   /** For the sheet that answers the request. */
@@ -14,13 +14,13 @@ export function createRequestStore<Details extends object>(): RequestStore<Detai
   const useStore = create<{ request: SheetRequest<Details> | null }>(() => ({ request: null }));
 
   function openRequest(details: Details): Promise<boolean> {
-    useStore.getState().request?.answer(false);
+    useStore.getState().request?.resolveRequest(false);
     return new Promise((resolve) => {
-      function answer(isAccepted: boolean): void {
+      function resolveRequest(isAccepted: boolean): void {
         useStore.setState({ request: null });
         resolve(isAccepted);
       }
-      useStore.setState({ request: { ...details, answer } });
+      useStore.setState({ request: { ...details, resolveRequest } });
     });
   }
 

@@ -9,9 +9,9 @@ export function ConfirmationSheet(): ReactNode {
   const request = useConfirmationRequest();
 
   return request && (
-    <Sheet key={request.title} title={request.title} description={request.description} onClose={() => request.answer(false)}>
-      <Button variant={request.isDestructive ? 'danger' : 'primary'} label={request.confirmLabel} onPress={() => request.answer(true)} />
-      <Button variant="secondary" label={request.cancelLabel ?? t('common.cancel')} onPress={() => request.answer(false)} />
+    <Sheet key={request.title} title={request.title} description={request.description} onClose={() => request.resolveRequest(false)}>
+      <Button variant={request.isDestructive ? 'danger' : 'primary'} label={request.confirmLabel} onPress={() => request.resolveRequest(true)} />
+      <Button variant="secondary" label={request.cancelLabel ?? t('common.cancel')} onPress={() => request.resolveRequest(false)} />
     </Sheet>
   );
 }

@@ -5,11 +5,11 @@ import { useSmsAvailability } from '@/hooks/use-sms-availability';
 
 export function SmsUnavailableNotice(): ReactNode {
   const { t } = useTranslation();
-  const { canSendSms, retry } = useSmsAvailability();
+  const { canSendSms, recheckAvailability } = useSmsAvailability();
 
   return !canSendSms && (
     <NoticeCard icon="message-off-outline" tone="danger" title={t('commands.smsUnavailable')}>
-      <Button variant="secondary" size="compact" label={t('common.retry')} onPress={retry} />
+      <Button variant="secondary" size="compact" label={t('common.retry')} onPress={recheckAvailability} />
     </NoticeCard>
   );
 }

@@ -19,7 +19,7 @@ function openUrl(url: string) {
   mockNative.listeners.forEach(listener => listener({ url }));
 }
 
-function subscribe() {
+function subscribeHandler() {
   const urls = [];
   return { urls, unsubscribe: linkReceiver.onUrl(url => urls.push(url)) };
 }
@@ -33,11 +33,11 @@ describe('linkReceiver', () => {
   it('delivers the URL of a cold start', () => {
     openUrl('nightlatch://alert');
 
-    expect(subscribe().urls).toEqual(['nightlatch://alert']);
+    expect(subscribeHandler().urls).toEqual(['nightlatch://alert']);
   });
 
   it('delivers the same URL each time that it is opened', () => {
-    const { urls } = subscribe();
+    const { urls } = subscribeHandler();
     openUrl('nightlatch://alert');
     openUrl('nightlatch://alert');
 
@@ -46,21 +46,21 @@ describe('linkReceiver', () => {
 
   it('does not repeat the URL of a cold start to the next subscriber', () => {
     openUrl('nightlatch://alert');
-    subscribe().unsubscribe();
+    subscribeHandler().unsubscribe();
 
-    expect(subscribe().urls).toEqual([]);
+    expect(subscribeHandler().urls).toEqual([]);
   });
 
   it('does not repeat the URL of a warm start to the next subscriber', () => {
-    const { unsubscribe } = subscribe();
+    const { unsubscribe } = subscribeHandler();
     openUrl('nightlatch://alert');
     unsubscribe();
 
-    expect(subscribe().urls).toEqual([]);
+    expect(subscribeHandler().urls).toEqual([]);
   });
 
   it('delivers nothing after unsubscribing', () => {
-    const { urls, unsubscribe } = subscribe();
+    const { urls, unsubscribe } = subscribeHandler();
     unsubscribe();
     openUrl('nightlatch://alert');
 

@@ -25,7 +25,7 @@ function shareValue(value: string, shareType = 'text') {
   openUrl('nightlatch://expo-sharing');
 }
 
-function subscribe() {
+function subscribeHandler() {
   const texts = [];
   return { texts, unsubscribe: shareReceiver.onText(text => texts.push(text)) };
 }
@@ -39,11 +39,11 @@ describe('shareReceiver', () => {
   it('delivers the text of a cold start', () => {
     shareValue('Alarm W3');
 
-    expect(subscribe().texts).toEqual(['Alarm W3']);
+    expect(subscribeHandler().texts).toEqual(['Alarm W3']);
   });
 
   it('delivers the same text each time that it is shared', () => {
-    const { texts } = subscribe();
+    const { texts } = subscribeHandler();
     shareValue('Alarm W3');
     shareValue('Alarm W3');
 
@@ -51,7 +51,7 @@ describe('shareReceiver', () => {
   });
 
   it('does not repeat a text when another URL is opened', () => {
-    const { texts } = subscribe();
+    const { texts } = subscribeHandler();
     shareValue('Alarm W3');
     openUrl('nightlatch://alert');
 
@@ -61,19 +61,19 @@ describe('shareReceiver', () => {
   it('delivers a text that Android takes for a web address', () => {
     shareValue('Armed.OK', 'url');
 
-    expect(subscribe().texts).toEqual(['Armed.OK']);
+    expect(subscribeHandler().texts).toEqual(['Armed.OK']);
   });
 
   it('ignores a shared file', () => {
     shareValue('file:///photo.jpg', 'image');
 
-    expect(subscribe().texts).toEqual([]);
+    expect(subscribeHandler().texts).toEqual([]);
   });
 
   it('keeps a text that is shared between two subscriptions', () => {
-    subscribe().unsubscribe();
+    subscribeHandler().unsubscribe();
     shareValue('Alarm W3');
 
-    expect(subscribe().texts).toEqual(['Alarm W3']);
+    expect(subscribeHandler().texts).toEqual(['Alarm W3']);
   });
 });
